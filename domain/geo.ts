@@ -1,0 +1,22 @@
+import { distance } from 'geokdbush';
+import { z } from 'zod';
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** A map's view: its centre, and how many degrees it spans. */
+export interface Region extends Position {
+  latSpan: number;
+  lonSpan: number;
+}
+
+export function distanceKm(from: Position, to: Position): number {
+  return distance(from.lon, from.lat, to.lon, to.lat);
+}
+
+export function regionAround({ lat, lon }: Position, lonSpan: number): Region {
+  return { lat, lon, lonSpan, latSpan: lonSpan * Math.cos((lat * Math.PI) / 180) };
+}

@@ -1,0 +1,74 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import type { Gear } from '../gear';
+import type { Range } from '../number';
+import type { Advisor } from './advisor';
+
+/** An item works while the right size is within about 13% of its own. */
+export const REACH = 0.12;
+const DANGEROUS = { windKn: 40, gustKn: 50 };
+/** Logged sessions already hold ordinary gusts. Half of anything beyond counts as wind. */
+const ORDINARY_GUST = 1.3;
+
+export interface Wind {
+  windKn: number;
+  gustKn?: number | null;
+}
+
+export function rideableWinds({ discipline, foil }: Advisor): Range {
+  return { min: foil && discipline !== 'wing' ? 7 : 9, max: DANGEROUS.windKn };
+}
+
+export type RigCall =
+  | { verdict: 'tooLight' | 'tooStrong' }
+  | { verdict: 'nothingFits'; idealM2: number; closest: Gear | null }
+  | {
+      verdict: 'rig';
+      idealM2: number;
+      item: Gear;
+      board: Gear | null;
+      second: Gear | null;
+      gusty: boolean;
+    };
+
+export function misfit(item: Pick<Gear, 'size'>, idealM2: number): number {
+  return Math.abs(Math.log(item.size / idealM2));
+}
+
+/** The board ridden most with the item, else most of all, else the only one. */
+function boardFor(item: Gear, { gear, combinations, foil }: Advisor): Gear | null {
+  const boards = gear.filter(({ type }) => type === 'board');
+  const foils = gear.filter(({ type }) => type === 'foil');
+  const alike = combinations.filter(
+    ({ gearIds }) => !foils.length || foils.some(({ id }) => gearIds.includes(id)) === foil,
+  );
+  const uses = (...ids: string[]): number =>
+    sumBy(alike, ({ gearIds, sessions }) => (ids.every(id => gearIds.includes(id)) ? sessions : 0));
+  const best = maxBy(boards, ({ id }) => uses(id, item.id) * 1e6 + uses(id));
+  return best && (boards.length === 1 || uses(best.id)) ? best : null;
+}
+
+export function callRig(advisor: Advisor, { windKn, gustKn }: Wind): RigCall {
+  if (windKn > DANGEROUS.windKn || (gustKn ?? 0) > DANGEROUS.gustKn)
+    return { verdict: 'tooStrong' };
+  if (windKn < rideableWinds(advisor).min) return { verdict: 'tooLight' };
+
+  const forGusts = Math.max(0, (gustKn ?? 0) - windKn * ORDINARY_GUST) / 2;
+  const idealM2 = advisor.sizeFor(windKn + forGusts);
+  const [item, ...others] = sortBy(advisor.sizes, size => misfit(size, idealM2));
+  if (!item || misfit(item, idealM2) > REACH)
+    return { verdict: 'nothingFits', idealM2, closest: item ?? null };
+
+  const nearEdge = misfit(item, idealM2) > REACH / 3;
+  const beyond = others.find(({ size }) => size > idealM2 !== item.size > idealM2);
+  const second = nearEdge && beyond && misfit(beyond, idealM2) <= REACH * 1.5 ? beyond : null;
+  return {
+    verdict: 'rig',
+    idealM2,
+    item,
+    board: boardFor(item, advisor),
+    second,
+    gusty: forGusts >= 1,
+  };
+}
