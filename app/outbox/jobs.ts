@@ -1,0 +1,19 @@
+import { editProfile } from '~/features/account';
+import { removeGear, saveGear } from '~/features/gear';
+import { closeOffer, endPresence, goLive, settleCheckIn, switchRig } from '~/features/presence';
+import { removeSession, saveSession } from '~/features/session';
+import type { Job } from '~/lib/outbox/job';
+
+/** Every kind of item that an outbox may hold. */
+export const JOBS: Job[] = [
+  editProfile,
+  saveGear,
+  removeGear,
+  goLive,
+  switchRig,
+  endPresence,
+  closeOffer,
+  settleCheckIn,
+  saveSession,
+  removeSession,
+];

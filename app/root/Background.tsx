@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { SECOND } from '~/domain/time';
+import { useQuiver, useSummary } from '~/features/gear';
+import { useCheckInReminder } from '~/features/presence';
+import { guideSource } from '~/features/rigGuide';
+import { useSessions } from '~/features/session';
+import { useFollowedSpots } from '~/features/spot';
+import { useElapsed } from '~/hooks/useElapsed';
+import { useWatch } from '~/hooks/useLive';
+
+/** The first screen has a weak link to itself for this long. */
+const HEAD_START = 3 * SECOND;
+
+/** Keeps on the phone what a rider needs on a beach with no signal, opened or not. */
+function OfflineStock(): ReactNode {
+  useQuiver();
+  useSummary();
+  useSessions();
+  useWatch(useFollowedSpots().map(({ id }) => guideSource(id)));
+  return null;
+}
+
+/** Work that goes on whichever screen is open. */
+export function Background(): ReactNode {
+  useCheckInReminder();
+  return useElapsed(HEAD_START) && <OfflineStock />;
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { Unloaded } from '~/components/Loaded';
+import { Body, Screen } from '~/components/Screen';
+import { ProfileContext, useStoredProfile } from '~/features/account';
+import { UnitContext } from '~/hooks/useUnit';
+import { AppNavigator, OnboardingNavigator } from '../navigation/AppNavigator';
+
+/** A new rider goes through onboarding to the Quiver. Everyone else starts on the Map. */
+export function ProfileGate(): ReactNode {
+  const profile = useStoredProfile();
+  const [isNew, setIsNew] = useState(false);
+  if (profile.data === null && !isNew) setIsNew(true);
+
+  if (profile.data === null) return <OnboardingNavigator />;
+  if (!profile.data) {
+    return (
+      <Screen top title='Rigcall'>
+        <Body>
+          <Unloaded of={profile} />
+        </Body>
+      </Screen>
+    );
+  }
+  return (
+    <ProfileContext value={profile.data}>
+      <UnitContext value={profile.data.units}>
+        <AppNavigator firstTab={isNew ? 'Quiver' : 'Map'} />
+      </UnitContext>
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './components/PermissionNotice';
+export * from './hooks/usePermission';
+export * from './hooks/usePosition';

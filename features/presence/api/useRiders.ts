@@ -1,0 +1,107 @@
+import { collection, limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
+import {
+  isOnWater,
+  isOpen,
+  OPEN_STATES,
+  presenceSchema,
+  presenceState,
+  type Presence,
+} from '~/domain/presence';
+import { HOUR, SECOND } from '~/domain/time';
+import { useSpots } from '~/features/spot';
+import { useLive, type Live } from '~/hooks/useLive';
+import { useNow } from '~/hooks/useNow';
+import { listSource, type Source } from '~/lib/live/source';
+import { useLatestPresence, type MyPresence } from './useMyPresence';
+
+const MAX_RIDERS = 1000;
+
+function openPresences(key: string, ...constraints: QueryConstraint[]): Source<Presence[]> {
+  return listSource(key, presenceSchema, db =>
+    query(
+      collection(db, 'livePresence'),
+      where('state', 'in', OPEN_STATES),
+      ...constraints,
+      limit(MAX_RIDERS),
+    ),
+  );
+}
+
+/**
+ * Everyone past their return time, the latest first. It has a query of its own, so that no crowd
+ * can push an overdue rider out. It looks hours ahead, and the clock decides.
+ */
+export function useLateRiders(): Presence[] {
+  const now = useNow(5 * SECOND);
+  const horizon = (Math.floor(now / HOUR) + 3) * HOUR;
+  const { data } = useLive(
+    openPresences(
+      `checkIns/${horizon}`,
+      where('returnBy', '<=', horizon),
+      orderBy('returnBy', 'desc'),
+    ),
+    { growing: true },
+  );
+  const firstLate = data?.findIndex(presence => presenceState(presence, now) !== 'live') ?? -1;
+  return useMemo(() => (data && firstLate >= 0 ? data.slice(firstLate) : []), [data, firstLate]);
+}
+
+/** A result, joined by the late riders and by the rider's own presence as this phone knows it. */
+function useEveryone(listed: Presence[] | undefined, now: number): MyPresence[] {
+  const mine = useLatestPresence().data;
+  const late = useLateRiders();
+  return useMemo(
+    () =>
+      uniqBy([...(mine ? [mine] : []), ...late, ...(listed ?? [])], 'id').filter(presence =>
+        isOpen(presence, now),
+      ),
+    [mine, late, listed, now],
+  );
+}
+
+export interface SpotRiders extends Live<MyPresence[]> {
+  onWater: number;
+}
+
+/** The rider first, then the overdue, then the newest. The unresolved come last. */
+export function useSpotRiders(spotId: string): SpotRiders {
+  const { find } = useSpots();
+  const now = useNow();
+  const stored = useLive(
+    openPresences(`riders/${spotId}`, where('spotId', '==', spotId), orderBy('startedAt', 'desc')),
+  );
+  const everyone = useEveryone(stored.data, now);
+  const here = useMemo(
+    () =>
+      sortBy(
+        everyone.filter(presence => find(presence.spotId)?.id === spotId),
+        presence => !isOnWater(presence, now),
+      ),
+    [everyone, find, spotId, now],
+  );
+  return {
+    ...stored,
+    data: stored.data || here.length ? here : undefined,
+    onWater: here.filter(presence => isOnWater(presence, now)).length,
+  };
+}
+
+/** By spot id. */
+export function useRiderCounts(): Record<'riders' | 'overdue', Record<string, number>> {
+  const { find } = useSpots();
+  const now = useNow(5 * SECOND);
+  const everyone = useEveryone(
+    useLive(openPresences('riders', orderBy('startedAt', 'desc'))).data,
+    now,
+  );
+  const count = (counts: (presence: Presence) => boolean): Record<string, number> =>
+    countBy(everyone.filter(counts), ({ spotId }) => find(spotId)?.id);
+  return {
+    riders: count(presence => isOnWater(presence, now)),
+    overdue: count(presence => presenceState(presence, now) === 'overdue'),
+  };
+}
