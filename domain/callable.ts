@@ -14,6 +14,11 @@ export interface Contract<
   timeoutSeconds?: number;
 }
 
+export type InputOf<C extends Contract> = z.output<C['input']>;
+
+/** The callable protocol sends null for a handler that returns nothing. */
+export const noOutputSchema = z.void().nullable();
+
 export const serverTimeContract = {
   name: 'serverTime',
   input: z.strictObject({}),

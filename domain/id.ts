@@ -7,3 +7,6 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'Not a val
 export function withoutId<T extends { id: string }>({ id, ...fields }: T): Omit<T, 'id'> {
   return fields;
 }
+
+/** Firestore's limit on the number of values in an `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { disciplineSchema } from './discipline';
+import { garminStatusSchema } from './garmin';
 import { idSchema } from './id';
 import { instantSchema } from './time';
 import { speedUnitSchema } from './units';
@@ -28,8 +29,12 @@ export const profileSchema = profileFieldsSchema.extend({
   id: idSchema,
   isModerator: z.boolean().default(false),
   garminLinked: z.boolean().default(false),
+  garminStatus: garminStatusSchema.default('ok'),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The profile fields that other users may see. */
+export type Author = Pick<Profile, 'id' | 'displayName'>;
 
 export function mainDiscipline(
   profile: Pick<Profile, 'disciplines'>,

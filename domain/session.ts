@@ -4,6 +4,8 @@ import { clamp } from './number';
 import { PRESENCE_LIFETIME, type Presence } from './presence';
 import { gearIdsOf, outingSchema } from './rig';
 import { HOUR, instantSchema } from './time';
+import { trackInfoSchema, trackStatsSchema } from './track/stats';
+import { measuredWindSchema } from './wind/sample';
 
 export const MAX_SESSION_LENGTH = 16 * HOUR;
 /** The first guess, where nobody has said when a session ended. */
@@ -32,28 +34,33 @@ export const sessionEntrySchema = outingSchema.extend({
 });
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;
 
-export const measuredWindSchema = z.object({
-  windKn: z.number(),
-  gustKn: z.number().nullable(),
-  dirDeg: z.number().nullable(),
-  source: z.enum(['station', 'model']),
-  at: instantSchema,
-});
-export type MeasuredWind = z.infer<typeof measuredWindSchema>;
-
-const serverFigure = z.number().nullable().default(null);
-
-/** Server fields are absent until the server has something to say. */
+/** Server-written fields have defaults, because they are absent from a newly created document. */
 export const sessionSchema = sessionEntrySchema.extend({
   /** One per rig, in the order ridden. */
   measuredWinds: z.array(measuredWindSchema.nullable()).default([]),
-  windKnAtStart: serverFigure,
+  windKnAtStart: z.number().nullable().default(null),
+  ...trackStatsSchema.shape,
+  track: trackInfoSchema.nullable().default(null),
+  externalId: z.string().nullable().default(null),
+  /** True if a moderator has excluded the session from the leaderboards. */
+  isStruck: z.boolean().default(false),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
 /** The wind for the session's last rig: the rider's word, else what was measured. */
 export function sessionWindKn({ typedWindKn, measuredWinds, earlierRigs }: Session): number | null {
   return typedWindKn ?? measuredWinds[earlierRigs.length]?.windKn ?? null;
+}
+
+/** Returns the start time of each rig in order, clamped to the session's `start` and `end`. */
+export function getRigStartTimes({
+  start,
+  end,
+  earlierRigs,
+  rigChangedAt,
+}: SessionEntry): number[] {
+  const changeTimes = [...earlierRigs.map(rig => rig.start), rigChangedAt ?? start].slice(1);
+  return [start, ...changeTimes.map(at => clamp(at, { min: start, max: end }))];
 }
 
 type Essentials = Pick<

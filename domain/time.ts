@@ -22,3 +22,26 @@ export function nextClockTime(after: number, like: number, timeZone: string): nu
     fromZonedTime(`${localDate(day, 'UTC')}T${clock}`, timeZone).getTime();
   return on(midnight) > after ? on(midnight) : on(midnight + DAY);
 }
+
+export function floorToInterval(instant: number, intervalMs: number): number {
+  return Math.floor(instant / intervalMs) * intervalMs;
+}
+
+export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
+
+/** Returns the index in `WEEKDAY_NAMES` of a `yyyy-MM-dd` date. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export interface LocalTime {
+  /** `yyyy-MM-dd`. */
+  date: string;
+  weekdayIndex: number;
+  hour: number;
+}
+
+export function getLocalTime(instant: number, timeZone: string): LocalTime {
+  const [date = '', hour] = formatInTimeZone(instant, timeZone, 'yyyy-MM-dd H').split(' ');
+  return { date, weekdayIndex: getWeekdayIndex(date), hour: Number(hour) };
+}

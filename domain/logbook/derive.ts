@@ -1,13 +1,16 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
-import type { Profile } from '../profile';
+import { buildFeedEntries } from '../feed';
+import { withoutId } from '../id';
+import { buildLeaderboardRows } from '../leaderboard';
+import type { Author } from '../profile';
 import type { Ridden } from '../rigCall/habit';
 import { voteKeysOf } from '../rigCall/votes';
 import type { Guide } from '../rigGuide/guide';
 import { sizeKeysOf } from '../rigGuide/sizeTally';
 import type { LogEntry } from './entry';
-import { summarize } from './summary';
+import { buildSummary } from './summary';
 
 /** One rider's part in a guide, from their sessions at its spot. */
 export function guideShareOf(atSpot: readonly Ridden[]): Guide {
@@ -21,12 +24,18 @@ export interface Derived {
   documents: Record<string, object>;
 }
 
-export function deriveFromLog(
-  rider: Pick<Profile, 'id' | 'displayName'> | null,
-  unsorted: readonly LogEntry[],
-): Derived {
-  if (!rider || !unsorted.length) return { guideShares: {}, documents: {} };
-  // A fixed order, so that the same sessions give the same sums whatever order they came in.
+function keyByPath(
+  collection: string,
+  documents: readonly { id: string }[],
+): Record<string, object> {
+  return Object.fromEntries(
+    documents.map(document => [`${collection}/${document.id}`, withoutId(document)]),
+  );
+}
+
+export function deriveFromLog(author: Author | null, unsorted: readonly LogEntry[]): Derived {
+  if (!author || !unsorted.length) return { guideShares: {}, documents: {} };
+  // A total order, so that floating-point sums do not depend on the order of events.
   const entries = [...unsorted].sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
   return {
     guideShares: mapValues(
@@ -36,6 +45,10 @@ export function deriveFromLog(
       ),
       guideShareOf,
     ),
-    documents: { [`riderSummaries/${rider.id}`]: summarize(entries) },
+    documents: {
+      [`riderSummaries/${author.id}`]: buildSummary(entries),
+      ...keyByPath('leaderboardRows', buildLeaderboardRows(author, entries)),
+      ...keyByPath('feedEntries', buildFeedEntries(author, entries)),
+    },
   };
 }

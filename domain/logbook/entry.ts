@@ -1,32 +1,65 @@
-import type { Discipline } from '../discipline';
-import type { Rig } from '../rig';
-import type { Session } from '../session';
-import type { Spot } from '../spot/spot';
+import pick from 'lodash/pick';
+import { sessionWindKn, type Session } from '../session';
 import { countedStretches, type Stretch } from '../stretch';
+import { localDate } from '../time';
 
-/** What the server remembers of a session. Everything derived is a function of a rider's entries. */
-export interface LogEntry {
-  id: string;
-  spotId: string | null;
-  discipline: Discipline;
-  /** The rider's weight when the session was first logged. */
+/** The fields of a session that the server keeps. All derived data is a function of a user's entries. */
+export interface LogEntry extends Pick<
+  Session,
+  | 'id'
+  | 'spotId'
+  | 'discipline'
+  | 'start'
+  | 'end'
+  | 'rig'
+  | 'isPrivate'
+  | 'isStruck'
+  | 'distanceKm'
+  | 'topSpeedKn'
+  | 'alpha500Kn'
+> {
+  /** The user's weight when the session was first logged. */
   weightKg: number;
-  start: number;
-  end: number;
-  rig: Rig;
+  /** The start date in the spot's time zone, `yyyy-MM-dd`. */
+  date: string;
   stretches: Stretch[];
+  windKn: number | null;
+  hasTrack: boolean;
+  deviceName: string | null;
 }
 
-export function toLogEntry(session: Session, spot: Spot | null, weightKg: number): LogEntry {
-  const { id, discipline, start, end, rig } = session;
+interface EntryContext {
+  /** The session's spot after following merges. */
+  spotId: string | null;
+  timeZone: string;
+  weightKg: number;
+}
+
+export function toLogEntry(
+  session: Session,
+  { spotId, timeZone, weightKg }: EntryContext,
+): LogEntry {
+  const { track } = session;
   return {
-    id,
-    spotId: spot?.id ?? null,
-    discipline,
+    ...pick(
+      session,
+      'id',
+      'discipline',
+      'start',
+      'end',
+      'rig',
+      'isPrivate',
+      'isStruck',
+      'topSpeedKn',
+      'alpha500Kn',
+    ),
+    spotId,
     weightKg,
-    start,
-    end,
-    rig,
+    date: localDate(session.start, timeZone),
     stretches: countedStretches(session),
+    windKn: sessionWindKn(session),
+    distanceKm: session.distanceKm ?? session.typedDistanceKm,
+    hasTrack: track !== null,
+    deviceName: track?.deviceName?.startsWith('Garmin') ? track.deviceName : null,
   };
 }

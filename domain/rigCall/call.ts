@@ -36,8 +36,8 @@ export function misfit(item: Pick<Gear, 'size'>, idealM2: number): number {
   return Math.abs(Math.log(item.size / idealM2));
 }
 
-/** The board ridden most with the item, else most of all, else the only one. */
-function boardFor(item: Gear, { gear, combinations, foil }: Advisor): Gear | null {
+/** Returns the board used most with `item`, else the most used board, else the only board. */
+export function findPairedBoard(item: Gear, { gear, combinations, foil }: Advisor): Gear | null {
   const boards = gear.filter(({ type }) => type === 'board');
   const foils = gear.filter(({ type }) => type === 'foil');
   const alike = combinations.filter(
@@ -67,7 +67,7 @@ export function callRig(advisor: Advisor, { windKn, gustKn }: Wind): RigCall {
     verdict: 'rig',
     idealM2,
     item,
-    board: boardFor(item, advisor),
+    board: findPairedBoard(item, advisor),
     second,
     gusty: forGusts >= 1,
   };

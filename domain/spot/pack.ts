@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Discipline } from '../discipline';
-import type { Position } from '../geo';
+import type { Position, Region } from '../geo';
 import type { Spot } from './spot';
 
 // Slices of longitude that hold about as many spots each. Stored packs depend on these edges.
@@ -10,6 +10,18 @@ export const PACK_IDS = [...PACK_EDGES.keys(), PACK_EDGES.length].map(String);
 
 export function packIdOf({ lon }: Pick<Position, 'lon'>): string {
   return String(PACK_EDGES.filter(edge => lon >= edge).length);
+}
+
+/** Includes a margin around `region`, which may cross the antimeridian. */
+export function getPackIdsInRegion({ lon, lonSpan }: Region): string[] {
+  const halfSpan = lonSpan * 0.7;
+  return PACK_IDS.filter((_, index) => {
+    const west = PACK_EDGES[index - 1] ?? -180;
+    const east = PACK_EDGES[index] ?? 180;
+    return [lon - 360, lon, lon + 360].some(
+      center => center + halfSpan >= west && center - halfSpan <= east,
+    );
+  });
 }
 
 /** `spotPacks/{packId}`. The rows are one JSON string, which is far cheaper to send than maps. */
