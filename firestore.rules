@@ -80,7 +80,8 @@ service cloud.firestore {
       }
       allow get: if isRider(userId);
       allow create: if isRider(userId) && isProfile(incoming()) && incoming().createdAt is int
-        && incoming().keys().hasOnly(ownFields().concat(['createdAt']));
+        && incoming().keys().hasOnly(ownFields().concat(['createdAt']))
+        && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
       allow update: if isRider(userId) && isProfile(incoming()) && changes().hasOnly(ownFields());
     }
 
@@ -164,9 +165,59 @@ service cloud.firestore {
         && (resource == null || isOver(get(presencePath(resource.data.presenceId)).data));
     }
 
+    match /windAlerts/{id} {
+      function alertFields() {
+        return ['spotId', 'minKn', 'maxKn', 'dirs', 'days', 'fromHour', 'toHour', 'enabled'];
+      }
+      function isSubset(values, allowed) {
+        return values is list && within(values.size(), 1, allowed.size()) && values.hasOnly(allowed);
+      }
+      function isAlert(data) {
+        return isId(data.spotId) && data.enabled is bool
+          && within(data.minKn, 0, 70) && within(data.maxKn, data.minKn, 70)
+          && isSubset(data.dirs, [0, 1, 2, 3, 4, 5, 6, 7]) && isSubset(data.days, [0, 1, 2, 3, 4, 5, 6])
+          && data.fromHour is int && within(data.fromHour, 0, 23)
+          && data.toHour is int && within(data.toHour, 1, 24);
+      }
+
+      allow read: if ownsStored();
+      allow create: if ownsIncoming() && isId(id) && incoming().size() == 9 && isAlert(incoming()) && hasProfile();
+      allow update: if ownsStored() && changes().hasOnly(alertFields()) && isAlert(incoming());
+      allow delete: if ownsOrMissing();
+    }
+
+    match /plans/{id} {
+      // startsAt may be in the past by as long as a plan can wait in the outbox.
+      function isNewPlan(data) {
+        return data.size() == 8 && isId(data.spotId) && isText(data.note, 200) && data.state == 'open'
+          && data.startsAt is int && within(data.startsAt - now(), hours(-25), hours(24 * 91))
+          && data.joinerIds == [] && data.joinerNames == {} && isOwnName(data.creatorName);
+      }
+
+      allow read: if signedIn();
+      allow create: if resource == null && isRider(incoming().creatorId) && isId(id) && isNewPlan(incoming());
+      allow update: if isRider(resource.data.creatorId) && changes().hasOnly(['state'])
+        && incoming().state == 'cancelled';
+    }
+
+    match /spots/{spotId}/messages/{id} { allow read: if signedIn() && resource.data.hidden == false; }
+
+    // An ID token keeps a revoked claim for up to an hour, so the profile must agree.
+    match /reports/{id} {
+      allow read: if signedIn() && request.auth.token.get('moderator', false) == true
+        && get(profilePath()).data.isModerator == true;
+    }
+
+    match /tracks/{id} { allow get: if ownsStored(); }
+    match /trackPreviews/{sessionId} { allow get: if ownsOrMissing(); }
     match /riderSummaries/{userId} { allow get: if isRider(userId); }
     match /spots/{id} { allow read: if signedIn(); }
     match /spotPacks/{id} { allow read: if signedIn(); }
     match /rigGuides/{spotId} { allow read: if signedIn(); }
+    match /forecastHours/{spotId} { allow read: if signedIn(); }
+    match /stationReadings/{id} { allow read: if signedIn(); }
+    match /windPacks/{id} { allow read: if signedIn(); }
+    match /leaderboardRows/{id} { allow read: if signedIn(); }
+    match /feedEntries/{id} { allow read: if signedIn(); }
   }
 }

@@ -1,8 +1,7 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-import { z } from 'zod';
 import type { LogEntry } from '~/domain/logbook/entry';
 import type { Guide } from '~/domain/rigGuide/guide';
 import type { Change } from '../lib/commit';
+import { decodeGzipJson, encodeGzipJson, gzipJsonSchema } from '../lib/gzipJson';
 
 /** What a rider's sessions last contributed, so that a change is applied exactly once. */
 export interface Ledger {
@@ -12,17 +11,12 @@ export interface Ledger {
   digests: Record<string, string>;
 }
 
-const storedSchema = z.object({ format: z.literal(1), gzip: z.custom<Buffer>(Buffer.isBuffer) });
-
 export async function readLedger(change: Change, userId: string): Promise<Ledger> {
-  const stored = await change.read(`ledgers/${userId}`, storedSchema);
+  const stored = await change.read(`ledgers/${userId}`, gzipJsonSchema);
   if (!stored) return { entries: [], guideShares: {}, digests: {} };
-  return JSON.parse(gunzipSync(stored.gzip).toString()) as Ledger;
+  return decodeGzipJson<Ledger>(stored);
 }
 
 export function writeLedger(change: Change, userId: string, ledger: Ledger): void {
-  change.write(
-    `ledgers/${userId}`,
-    ledger.entries.length ? { format: 1, gzip: gzipSync(JSON.stringify(ledger)) } : null,
-  );
+  change.write(`ledgers/${userId}`, ledger.entries.length ? encodeGzipJson(ledger) : null);
 }

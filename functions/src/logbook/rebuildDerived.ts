@@ -5,7 +5,7 @@ import { commit } from '../lib/commit';
 import { readLedger, writeLedger } from './ledger';
 import { syncRider } from './syncRider';
 
-const DERIVED = ['rigGuides', 'withheldVotes', 'riderSummaries'];
+const DERIVED = ['rigGuides', 'withheldVotes', 'riderSummaries', 'leaderboardRows', 'feedEntries'];
 const AT_ONCE = { concurrency: 8 };
 
 /** Derives everything afresh from the sessions. Only each session's weight is kept from the ledgers. */

@@ -20,22 +20,25 @@ function changedKeys(before: Record<string, unknown>, after: Record<string, unkn
   return Object.keys({ ...before, ...after }).filter(key => !isEqual(before[key], after[key]));
 }
 
-async function updatedEntries(
+/** Replaces the entries in `sessionIds` with `sessions`. An id without a session is removed. */
+async function updateEntries(
   db: Firestore,
   rider: Profile,
-  old: LogEntry[],
-  ids: string[],
+  previous: LogEntry[],
+  sessionIds: string[],
   sessions: Session[],
 ): Promise<LogEntry[]> {
-  const entries = new Map(old.map(entry => [entry.id, entry]));
-  const gone = new Set(ids);
-  const spotOf = memoize((id: string | null) => findSpot(db, id));
+  const entries = new Map(previous.map(entry => [entry.id, entry]));
+  const removedIds = new Set(sessionIds);
+  const getSpot = memoize((id: string | null) => findSpot(db, id));
   for (const session of sessions.filter(({ userId }) => userId === rider.id)) {
     const weightKg = entries.get(session.id)?.weightKg ?? rider.weightKg;
-    entries.set(session.id, toLogEntry(session, await spotOf(session.spotId), weightKg));
-    gone.delete(session.id);
+    const spot = await getSpot(session.spotId);
+    const timeZone = (spot ?? (await getSpot(rider.homeSpotId)))?.timeZone ?? 'UTC';
+    entries.set(session.id, toLogEntry(session, { spotId: spot?.id ?? null, timeZone, weightKg }));
+    removedIds.delete(session.id);
   }
-  return [...entries.values()].filter(({ id }) => !gone.has(id));
+  return [...entries.values()].filter(({ id }) => !removedIds.has(id));
 }
 
 async function reconcile(
@@ -54,7 +57,7 @@ async function reconcile(
       sessionSchema,
     ),
   ]);
-  const entries = rider ? await updatedEntries(db, rider, before.entries, ids, sessions) : [];
+  const entries = rider ? await updateEntries(db, rider, before.entries, ids, sessions) : [];
   const { guideShares, documents } = deriveFromLog(rider, entries);
   const after = { entries, guideShares, digests: mapValues(documents, digest) };
   if (isEqual(before, after)) return false;

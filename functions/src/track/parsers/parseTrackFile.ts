@@ -1,0 +1,29 @@
+import { Refusal } from '~/domain/refusal';
+import { analyzeTrack, type TrackAnalysis } from '~/domain/track/analyze';
+import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '~/domain/track/contracts';
+import type { Recording } from '~/domain/track/recording';
+import { isFitFile, parseFitTrack } from './parseFitTrack';
+import { parseXmlTrack } from './parseXmlTrack';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+export interface AnalyzedRecording {
+  recording: Recording;
+  analysis: TrackAnalysis;
+}
+
+/** Detects the format from the content, not the file name. Throws a `Refusal` that names the cause. */
+export async function parseTrackFile(bytes: Buffer): Promise<AnalyzedRecording> {
+  if (!bytes.length) throw new Refusal('This file is empty.');
+  if (bytes.length > MAX_FILE_BYTES) throw new Refusal(FILE_TOO_LARGE_MESSAGE);
+  if (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE)
+    throw new Refusal(
+      'This is a zip archive. Unpack it, then pick the FIT, GPX or TCX file inside.',
+    );
+
+  const recording = isFitFile(bytes) ? await parseFitTrack(bytes) : parseXmlTrack(bytes.toString());
+  if (!recording.samples.length) throw new Refusal('This file has no recorded points.');
+  const analysis = analyzeTrack(recording.samples);
+  if (!analysis) throw new Refusal('This file has no GPS track. The watch may have had no fix.');
+  return { recording, analysis };
+}
