@@ -9,7 +9,7 @@ export interface Live<T> extends LiveState<T> {
 }
 
 /** Keeps the sources' listeners, and so their cache entries, up to date while mounted. */
-export function useWatch(sources: readonly Source<unknown>[]): void {
+export function useWatchSources(sources: readonly Source<unknown>[]): void {
   const { live } = useRider();
   const watch = useEffectEvent(() => sources.map(live.watch));
   const keys = sources.map(({ key }) => key).join();
@@ -22,7 +22,7 @@ export function useWatch(sources: readonly Source<unknown>[]): void {
 /** `growing` keeps the last list on screen while a longer one loads. A null source loads nothing. */
 export function useLive<T>(source: Source<T> | null, { growing = false } = {}): Live<T> {
   const { live } = useRider();
-  useWatch(source ? [source] : []);
+  useWatchSources(source ? [source] : []);
   const { data } = useQuery<LiveState<T>>({
     queryKey: [source?.key],
     queryFn: skipToken,
@@ -35,7 +35,7 @@ const statesOf = <T>(results: { data?: LiveState<T> }[]): LiveState<T>[] =>
   results.map(({ data }) => data ?? {});
 
 export function useLiveEach<T>(sources: readonly Source<T>[]): LiveState<T>[] {
-  useWatch(sources);
+  useWatchSources(sources);
   return useQueries({
     queries: sources.map(({ key }) => ({ queryKey: [key], queryFn: skipToken })),
     combine: statesOf<T> as (results: unknown[]) => LiveState<T>[],

@@ -1,4 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz';
+import { enUS } from 'date-fns/locale/en-US';
+import type { Span } from '~/domain/session';
 import { DAY, HOUR, localDate, MINUTE } from '~/domain/time';
 
 export function phoneTimeZone(): string {
@@ -64,4 +66,14 @@ export function withZone(text: string, timeZone: string, at: number): string {
 export function formatKm(km: number): string {
   if (km < 1) return `${Math.round(km * 100) * 10} m`;
   return `${km < 3 ? km.toFixed(1) : Math.round(km).toLocaleString('en')} km`;
+}
+
+/** Returns the clock times at the start, the middle and the end of the span. */
+export function formatAxisTimes({ start, end }: Span, timeZone: string): string[] {
+  return [start, (start + end) / 2, end].map(at => formatClock(at, timeZone));
+}
+
+/** Example: "1st", "12th", "23rd". */
+export function formatOrdinal(rank: number): string {
+  return enUS.localize.ordinalNumber(rank);
 }

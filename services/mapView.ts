@@ -13,7 +13,8 @@ export interface MapMarker extends Position {
 export interface MapLine {
   key: string;
   points: Position[];
-  color: string;
+  /** One color per entry of `points`. */
+  colors: string[];
   width: number;
 }
 

@@ -69,7 +69,7 @@ export interface PickedFile {
 export interface FileService {
   /** Empty when the rider cancels. */
   pick(): Promise<PickedFile[]>;
-  share(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  share(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
 }
 
 export interface DeviceService {

@@ -5,7 +5,14 @@ import { disciplineList } from '~/domain/discipline';
 import { useProfile } from '~/features/account';
 import { useOutbox } from '~/hooks/useOutbox';
 import { dotted, plural } from '~/lib/format';
-import { ClockIcon, SettingsIcon } from '~/lib/icons';
+import {
+  BellIcon,
+  CalculatorIcon,
+  ClockIcon,
+  SettingsIcon,
+  ShieldIcon,
+  TrophyIcon,
+} from '~/lib/icons';
 import { useRoutes } from '../navigation/routes';
 
 export function MoreScreen(): ReactNode {
@@ -24,6 +31,34 @@ export function MoreScreen(): ReactNode {
           />
         </Rows>
         <Rows>
+          <Row
+            icon={TrophyIcon}
+            title='Leaderboards'
+            detail='Speed, time, distance and days'
+            onPress={() => navigate('Leaderboards')}
+          />
+          <Row
+            icon={BellIcon}
+            title='Alerts'
+            detail='A push when the wind is right'
+            onPress={() => navigate('Alerts')}
+          />
+          <Row
+            icon={CalculatorIcon}
+            title='Calculators'
+            detail='Sizes from weight and wind'
+            onPress={() => navigate('Calculators')}
+          />
+        </Rows>
+        <Rows>
+          {profile.isModerator && (
+            <Row
+              icon={ShieldIcon}
+              title='Moderation'
+              detail='Reports and duplicate spots'
+              onPress={() => navigate('Moderation')}
+            />
+          )}
           {waiting > 0 && (
             <Row
               icon={ClockIcon}

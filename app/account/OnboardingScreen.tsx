@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '~/components/ui';
-import { createProfile, leavePhone, ProfileForm } from '~/features/account';
+import { createProfile, leavePhone, ProfileForm, type ProfileValues } from '~/features/account';
 import { SpotField } from '~/features/spot';
 import { useAction } from '~/hooks/useAction';
 import { useRider } from '~/hooks/useRider';
@@ -10,10 +10,17 @@ export function OnboardingScreen(): ReactNode {
   const rider = useRider();
   const services = useServices();
   const leave = useAction(() => leavePhone(rider, services));
+
+  async function submitProfile(values: ProfileValues): Promise<void> {
+    // If the account was deleted on another phone, this rejects and signs the user out.
+    await services.backend.auth.currentUser?.reload();
+    await createProfile(rider, values);
+  }
+
   return (
     <ProfileForm
       homeSpotField={<SpotField name='homeSpotId' label='Home spot' optional />}
-      onSubmit={values => createProfile(rider, values)}
+      onSubmit={submitProfile}
     >
       <Button label='Use another account' variant='quiet' size='small' onPress={leave.run} />
     </ProfileForm>

@@ -6,7 +6,7 @@ import { formatSpeed } from '~/domain/units';
 import { callWords, useAdvisor } from '~/features/rigGuide';
 import { useUnit } from '~/hooks/useUnit';
 import { WindIcon } from '~/lib/icons';
-import { useWindAt } from '../spot/useWindAt';
+import { useCurrentWind } from '../spot/useCurrentWind';
 
 /** The rig call in one line, beside the gear to pick from. */
 export function RigAdvice({
@@ -18,7 +18,7 @@ export function RigAdvice({
 }): ReactNode {
   const unit = useUnit();
   const advisor = useAdvisor(spotId, discipline);
-  const wind = useWindAt(spotId);
+  const wind = useCurrentWind(spotId);
   return (
     wind && (
       <Notice

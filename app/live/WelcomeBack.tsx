@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import type { Presence } from '~/domain/presence';
 import { draftFromPresence, type SessionEntry } from '~/domain/session';
+import { findMeasuredWind } from '~/domain/wind/measuredWind';
 import { endPresence, useUnlogged } from '~/features/presence';
 import { saveSession, WelcomeBackSheet } from '~/features/session';
+import { useSpots } from '~/features/spot';
+import { useSpotWeather } from '~/features/wind';
 import { useAction } from '~/hooks/useAction';
 import { useQueued } from '~/hooks/useOutbox';
 import { useRider } from '~/hooks/useRider';
@@ -28,6 +31,8 @@ function Offer({ outing, onPostpone }: { outing: Presence; onPostpone(): void })
   const { answer } = useUnlogged();
   const decline = useAction(() => answer(outing));
   const delivered = useQueued(endPresence).length === 0;
+  const spot = useSpots().find(outing.spotId);
+  const weather = useSpotWeather(spot);
 
   async function save(entry: SessionEntry): Promise<void> {
     await outbox.add(saveSession, entry);
@@ -39,7 +44,7 @@ function Offer({ outing, onPostpone }: { outing: Presence; onPostpone(): void })
     <WelcomeBackSheet
       {...wordsFor(outing, delivered)}
       draft={draftFromPresence(outing)}
-      wind={null}
+      wind={spot ? findMeasuredWind(weather, spot, outing.rigChangedAt ?? outing.startedAt) : null}
       onSave={save}
       onEdit={() => navigate('SessionEditor', { outingId: outing.id })}
       onDecline={decline.run}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Unloaded } from '~/components/Loaded';
 import { Body, Screen } from '~/components/Screen';
+import { IconButton } from '~/components/ui';
 import { distanceKm, regionAround } from '~/domain/geo';
 import type { Spot } from '~/domain/spot/spot';
 import { useProfile } from '~/features/account';
@@ -15,9 +16,10 @@ import {
   useSpots,
   useSpotsStatus,
 } from '~/features/spot';
+import { usePinWinds, WindLegend } from '~/features/wind';
 import { useAction } from '~/hooks/useAction';
 import { formatKm } from '~/lib/format';
-import { LocateFixedIcon, RadioIcon } from '~/lib/icons';
+import { LocateFixedIcon, MapPinPlusIcon, RadioIcon } from '~/lib/icons';
 import type { MapHandle } from '~/services';
 import { useRoutes } from '../navigation/routes';
 import { MapButton, SearchBar } from './MapControls';
@@ -41,6 +43,8 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
   const [askedNearMe, setAskedNearMe] = useState(false);
   const { position, locate } = usePosition();
   const counts = useRiderCounts();
+  const pinWinds = usePinWinds(region);
+  const [centerSpot] = nearest(region, 1);
   const late = useLateNearby();
   const live = useMyPresence();
 
@@ -61,13 +65,20 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
       <SpotMap
         handle={map}
         region={region}
-        windAt={() => undefined}
+        getWindKn={pinWinds.getWindKn}
         {...counts}
         onRegionChange={setRegion}
         onOpen={open}
       />
       <View className='absolute inset-x-4 gap-2.5' style={[seeThrough, { top: top + 12 }]}>
-        <SearchBar onPress={() => setSearching(true)} />
+        <SearchBar onPress={() => setSearching(true)}>
+          <IconButton
+            label='Add a spot'
+            icon={MapPinPlusIcon}
+            color='primary'
+            onPress={() => navigate('AddSpot', { lat: region.lat, lon: region.lon })}
+          />
+        </SearchBar>
         {late.slice(0, ALERTS_SHOWN).map(presence => (
           <OverdueAlert
             key={presence.id}
@@ -76,6 +87,7 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
             onOpen={spotId => navigate('Spot', { spotId, tab: 'riders' })}
           />
         ))}
+        <WindLegend fetchedAt={centerSpot && pinWinds.getFetchedAt(centerSpot.id)} />
       </View>
       {/* Clear of the map provider's logo and legal link, which must stay visible. */}
       <View className='absolute inset-x-4 bottom-8 gap-2.5' style={seeThrough}>

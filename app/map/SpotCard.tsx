@@ -7,8 +7,9 @@ import { callRig } from '~/domain/rigCall/call';
 import type { Spot } from '~/domain/spot/spot';
 import { useProfile } from '~/features/account';
 import { callWords, useAdvisor } from '~/features/rigGuide';
+import { useOpenSpot } from '~/features/wind';
 import { dotted } from '~/lib/format';
-import { useWindAt } from '../spot/useWindAt';
+import { useCurrentWind } from '../spot/useCurrentWind';
 
 interface SpotCardProps {
   spot: Spot;
@@ -21,7 +22,8 @@ interface SpotCardProps {
 /** One spot's wind and rig call, over the map. */
 export function SpotCard({ spot, reason, riders, onPress }: SpotCardProps): ReactNode {
   const advisor = useAdvisor(spot.id, mainDiscipline(useProfile()));
-  const wind = useWindAt(spot.id);
+  const wind = useCurrentWind(spot.id);
+  useOpenSpot(spot.id);
   const words = wind && callWords(callRig(advisor, wind), advisor);
   const call = words && (
     <View className='max-w-24 items-end'>

@@ -14,6 +14,7 @@ import type { Routes, TabRoutes } from './routes';
 import { SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
+import { usePushNavigation } from './usePushNavigation';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
 const OPTIONS = { headerShown: false };
@@ -36,6 +37,7 @@ export function AppNavigator({ firstTab }: { firstTab: keyof TabRoutes }): React
     <NavigationContainer
       theme={useNavigationTheme()}
       linking={LINKING}
+      {...usePushNavigation()}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

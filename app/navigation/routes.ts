@@ -7,7 +7,7 @@ import type { GearType } from '~/domain/gear';
 
 export type TabRoutes = Record<'Map' | 'Feed' | 'Quiver' | 'Sessions' | 'More', undefined>;
 
-export type SpotTab = 'guide' | 'riders';
+export type SpotTab = 'guide' | 'riders' | 'forecast' | 'chat' | 'plans' | 'leaderboard';
 
 /** Params are ids, never whole objects. `failedId` names an outbox item to correct. */
 export type Routes = {
@@ -18,9 +18,23 @@ export type Routes = {
   ChangeRig: undefined;
   Session: { sessionId: string };
   SessionEditor: { sessionId?: string; outingId?: string; failedId?: string } | undefined;
+  Track: { sessionId: string };
+  Trim: { sessionId: string };
+  Insights: undefined;
+  AddSpot: { lat: number; lon: number } | undefined;
+  Alerts: undefined;
+  AlertEditor: { alertId?: string; spotId?: string } | undefined;
+  PlanEditor: { spotId: string };
+  Leaderboards: undefined;
+  Calculators: undefined;
+  Moderation: undefined;
+  MergeSpots: { sourceId?: string } | undefined;
   Outbox: undefined;
   Settings: undefined;
   Profile: undefined;
+  BlockedRiders: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

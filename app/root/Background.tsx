@@ -5,8 +5,10 @@ import { useCheckInReminder } from '~/features/presence';
 import { guideSource } from '~/features/rigGuide';
 import { useSessions } from '~/features/session';
 import { useFollowedSpots } from '~/features/spot';
+import { getForecastSource } from '~/features/wind';
+import { usePushToken } from '~/features/windAlert';
 import { useElapsed } from '~/hooks/useElapsed';
-import { useWatch } from '~/hooks/useLive';
+import { useWatchSources } from '~/hooks/useLive';
 
 /** The first screen has a weak link to itself for this long. */
 const HEAD_START = 3 * SECOND;
@@ -16,12 +18,13 @@ function OfflineStock(): ReactNode {
   useQuiver();
   useSummary();
   useSessions();
-  useWatch(useFollowedSpots().map(({ id }) => guideSource(id)));
+  useWatchSources(useFollowedSpots().flatMap(({ id }) => [guideSource(id), getForecastSource(id)]));
   return null;
 }
 
 /** Work that goes on whichever screen is open. */
 export function Background(): ReactNode {
   useCheckInReminder();
+  usePushToken();
   return useElapsed(HEAD_START) && <OfflineStock />;
 }

@@ -39,5 +39,5 @@ export function SessionEditorScreen({ navigation, route }: RouteProps<'SessionEd
     navigation.goBack();
   }
 
-  return <SessionForm title={title} entry={entry} onSubmit={save} />;
+  return <SessionForm title={title} entry={entry} tracked={!!stored.data?.track} onSubmit={save} />;
 }

@@ -2,10 +2,32 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '~/components/ui';
 import { LiveControls, StillOut, useMyPresence } from '~/features/presence';
-import { RadioIcon } from '~/lib/icons';
+import { BellIcon, CalendarPlusIcon, RadioIcon } from '~/lib/icons';
 import { useRoutes } from '../navigation/routes';
 
-const SHARED = 'grow gap-1.5 px-2';
+const BUTTON_CLASSES = 'grow gap-1.5 px-2';
+
+export function PlanningButtons({ spotId }: { spotId: string }): ReactNode {
+  const { navigate } = useRoutes();
+  return (
+    <View className='max-w-full grow flex-row flex-wrap gap-2'>
+      <Button
+        label='Set alert'
+        icon={BellIcon}
+        variant='outline'
+        className={BUTTON_CLASSES}
+        onPress={() => navigate('AlertEditor', { spotId })}
+      />
+      <Button
+        label='Add plan'
+        icon={CalendarPlusIcon}
+        variant='outline'
+        className={BUTTON_CLASSES}
+        onPress={() => navigate('PlanEditor', { spotId })}
+      />
+    </View>
+  );
+}
 
 export function SpotActions({ spotId }: { spotId: string }): ReactNode {
   const { navigate } = useRoutes();
@@ -25,9 +47,10 @@ export function SpotActions({ spotId }: { spotId: string }): ReactNode {
         <Button
           label='Go live'
           icon={RadioIcon}
-          className={`${SHARED} basis-28`}
+          className={`${BUTTON_CLASSES} basis-28`}
           onPress={() => navigate('GoLive', { spotId })}
         />
+        <PlanningButtons spotId={spotId} />
       </View>
     </>
   );

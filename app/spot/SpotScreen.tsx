@@ -1,38 +1,55 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { MissingScreen } from '~/components/MissingScreen';
-import { Body, Screen } from '~/components/Screen';
-import { Notice, Tabs, type Option } from '~/components/ui';
+import { Screen } from '~/components/Screen';
+import { Tabs, type Option } from '~/components/ui';
 import { mainDiscipline } from '~/domain/profile';
 import { spotByline, type Spot } from '~/domain/spot/spot';
 import { useProfile } from '~/features/account';
+import { ChatComposer, ChatMessages } from '~/features/chat';
+import { Leaderboard } from '~/features/leaderboard';
+import { useContentMenu } from '~/features/moderation';
+import { SpotPlans } from '~/features/plan';
 import { LiveRiders, SizeTrends, useSpotRiders } from '~/features/presence';
-import { RigGuide } from '~/features/rigGuide';
 import { FollowButton, useLastOpenedSpotId, useSpots, useSpotsStatus } from '~/features/spot';
-import type { RouteProps, SpotTab } from '../navigation/routes';
+import { useOpenSpot, WindHeader } from '~/features/wind';
+import { useKeyboardOpen } from '~/hooks/useKeyboardOpen';
+import { useRoutes, type RouteProps, type SpotTab } from '../navigation/routes';
 import { OutboxBanner } from '../outbox/OutboxBanner';
+import { ForecastTab } from './ForecastTab';
+import { GuideTab } from './GuideTab';
 import { LateRidersNear } from './LateRidersNear';
 import { SpotActions } from './SpotActions';
-import { useWindAt } from './useWindAt';
 
 interface SpotViewProps {
   spot: Spot;
-  tab?: SpotTab;
+  requestedTab?: SpotTab;
   onTabChange(tab: SpotTab): void;
 }
 
-function SpotView({ spot, tab: wanted, onTabChange }: SpotViewProps): ReactNode {
+function SpotView({ spot, requestedTab, onTabChange }: SpotViewProps): ReactNode {
+  const spotId = spot.id;
+  const { navigate } = useRoutes();
   const [discipline, setDiscipline] = useState(mainDiscipline(useProfile()));
-  const riders = useSpotRiders(spot.id);
-  const wind = useWindAt(spot.id);
-  const [, rememberOpened] = useLastOpenedSpotId();
-  useEffect(() => void rememberOpened(spot.id), [rememberOpened, spot.id]);
+  const [openMenu, menu] = useContentMenu();
+  const isKeyboardOpen = useKeyboardOpen();
+  const riders = useSpotRiders(spotId);
+  const [, setLastOpenedSpotId] = useLastOpenedSpotId();
+  useEffect(() => void setLastOpenedSpotId(spotId), [setLastOpenedSpotId, spotId]);
+  useOpenSpot(spotId);
 
   const tabs: Option<SpotTab>[] = [
     { value: 'guide', label: 'Rig guide' },
-    { value: 'riders', label: riders.data ? `Live riders ${riders.onWater}` : 'Live riders' },
+    {
+      value: 'riders',
+      label: riders.data ? `Live riders ${riders.userIdsOnWater.size}` : 'Live riders',
+    },
+    { value: 'forecast', label: 'Forecast' },
+    { value: 'chat', label: 'Chat' },
+    { value: 'plans', label: 'Plans' },
+    { value: 'leaderboard', label: 'Leaderboard' },
   ];
-  const tab = tabs.find(({ value }) => value === wanted)?.value ?? 'guide';
-  const news = (
+  const tab = tabs.find(({ value }) => value === requestedTab)?.value ?? 'guide';
+  const notices = (
     <>
       <LateRidersNear spot={spot} />
       <SizeTrends riders={riders.data} />
@@ -44,28 +61,36 @@ function SpotView({ spot, tab: wanted, onTabChange }: SpotViewProps): ReactNode 
       title={spot.name}
       subtitle={spotByline(spot)}
       actions={<FollowButton spot={spot} />}
-      footer={<SpotActions spotId={spot.id} />}
+      footer={tab === 'chat' ? <ChatComposer spotId={spotId} /> : <SpotActions spotId={spotId} />}
     >
+      {!isKeyboardOpen && <WindHeader spot={spot} />}
       <Tabs options={tabs} value={tab} onChange={onTabChange} />
       {tab === 'guide' && (
-        <Body>
-          {news}
-          {spot.tier === 'unconfirmed' && (
-            <Notice
-              title='Unconfirmed place'
-              text='Nobody has logged a session here. It may be unrideable or closed to riders, so check locally.'
-            />
-          )}
-          <RigGuide
-            spotId={spot.id}
-            windNow={wind}
-            discipline={discipline}
-            onDisciplineChange={setDiscipline}
-          />
-        </Body>
+        <GuideTab
+          spot={spot}
+          header={notices}
+          discipline={discipline}
+          onDisciplineChange={setDiscipline}
+          onOpenMenu={openMenu}
+        />
       )}
-      {tab === 'riders' && <LiveRiders riders={riders} header={news} />}
+      {tab === 'riders' && <LiveRiders riders={riders} header={notices} />}
+      {tab === 'forecast' && <ForecastTab spot={spot} discipline={discipline} />}
+      {tab === 'chat' && (
+        <ChatMessages spot={spot} userIdsOnWater={riders.userIdsOnWater} onOpenMenu={openMenu} />
+      )}
+      {tab === 'plans' && (
+        <SpotPlans
+          spotId={spotId}
+          onAddPlan={() => navigate('PlanEditor', { spotId })}
+          onOpenMenu={openMenu}
+        />
+      )}
+      {tab === 'leaderboard' && (
+        <Leaderboard scope={{ kind: 'spot', spotId }} onOpenMenu={openMenu} />
+      )}
       <OutboxBanner />
+      {menu}
     </Screen>
   );
 }
@@ -79,7 +104,7 @@ export function SpotScreen({ navigation, route }: RouteProps<'Spot'>): ReactNode
     <SpotView
       key={spot.id}
       spot={spot}
-      tab={route.params.tab}
+      requestedTab={route.params.tab}
       onTabChange={tab => navigation.setParams({ tab })}
     />
   );

@@ -13,6 +13,8 @@ interface FormScreenProps<Typed extends FieldValues, Valid> extends Omit<ScreenP
   onSubmit(values: Valid): Promise<unknown>;
   /** Shown with a failure: another way forward. */
   fallback?: ReactNode;
+  /** Rendered above the scroll view. */
+  header?: ReactNode;
   /** For a form of a few taps, which is quicker to fill in again than to be asked about. */
   leavesFreely?: boolean;
 }
@@ -22,6 +24,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   submit,
   onSubmit,
   fallback,
+  header,
   leavesFreely,
   children,
   ...screen
@@ -71,6 +74,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   return (
     <FormProvider {...form}>
       <Screen {...screen} footer={footer}>
+        {header}
         <Body>{children}</Body>
       </Screen>
       {question}

@@ -1,3 +1,4 @@
 export * from './components/PermissionNotice';
+export * from './components/PermissionRows';
 export * from './hooks/usePermission';
 export * from './hooks/usePosition';

@@ -1,3 +1,4 @@
+export * from './components/AddSpotForm';
 export * from './components/FollowButton';
 export * from './components/SpotField';
 export * from './components/SpotMap';

@@ -76,11 +76,11 @@ export function NativeMap({
         })
       }
     >
-      {lines?.map(({ key, points, color, width }, zIndex) => (
+      {lines?.map(({ key, points, colors, width }, zIndex) => (
         <Polyline
           key={key}
           coordinates={points.map(toLatLng)}
-          strokeColor={color}
+          strokeColors={colors}
           strokeWidth={width}
           zIndex={zIndex}
         />

@@ -12,10 +12,10 @@ export const files: FileService = {
       return { name, size: file.size, readBytes: () => file.bytes() };
     });
   },
-  async share({ name, mimeType, text }) {
+  async share({ name, mimeType, bytes }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -1,9 +1,12 @@
+import max from 'lodash/max';
 import type { ReactNode } from 'react';
 import { Section } from '~/components/Screen';
 import { SizeTile } from '~/components/SizeTile';
 import { IconButton, PendingTag, Row, Rows } from '~/components/ui';
 import { GEAR_NAMES, GEAR_TYPES, pieceName, type Gear } from '~/domain/gear';
-import { plural } from '~/lib/format';
+import { formatSpeed } from '~/domain/units';
+import { useUnit } from '~/hooks/useUnit';
+import { dotted, plural } from '~/lib/format';
 import { PencilIcon, TrashIcon } from '~/lib/icons';
 import type { WithPending } from '~/lib/outbox/documentJobs';
 import { useSummary } from '../api/useSummary';
@@ -15,6 +18,7 @@ interface QuiverGroupsProps {
 }
 
 export function QuiverGroups({ quiver, onEdit, onDelete }: QuiverGroupsProps): ReactNode {
+  const unit = useUnit();
   const summary = useSummary().data;
   const groups = [
     ...GEAR_TYPES.map(type => ({
@@ -24,9 +28,20 @@ export function QuiverGroups({ quiver, onEdit, onDelete }: QuiverGroupsProps): R
     { title: 'Retired', items: quiver.filter(item => item.retired) },
   ];
 
-  function usage({ id }: Gear): string | undefined {
-    const sessions = summary?.sessionsByGear[id];
-    return summary && (sessions ? plural(sessions, 'session') : 'No sessions yet');
+  function describeUsage({ id }: Gear): string | undefined {
+    if (!summary) return undefined;
+    const sessionCount = summary.sessionsByGear[id];
+    const topSpeedKn = max(
+      summary.combinations
+        .filter(({ gearIds }) => gearIds.includes(id))
+        .map(combination => combination.topSpeedKn),
+    );
+    return sessionCount
+      ? dotted(
+          plural(sessionCount, 'session'),
+          !!topSpeedKn && `best ${formatSpeed(topSpeedKn, unit, 1)}`,
+        )
+      : 'No sessions yet';
   }
 
   return groups.map(
@@ -39,7 +54,7 @@ export function QuiverGroups({ quiver, onEdit, onDelete }: QuiverGroupsProps): R
                 key={item.id}
                 leading={<SizeTile piece={item} />}
                 title={pieceName(item)}
-                detail={usage(item)}
+                detail={describeUsage(item)}
                 controls={
                   <>
                     <IconButton

@@ -64,7 +64,7 @@ function useEveryone(listed: Presence[] | undefined, now: number): MyPresence[] 
 }
 
 export interface SpotRiders extends Live<MyPresence[]> {
-  onWater: number;
+  userIdsOnWater: Set<string>;
 }
 
 /** The rider first, then the overdue, then the newest. The unresolved come last. */
@@ -86,7 +86,9 @@ export function useSpotRiders(spotId: string): SpotRiders {
   return {
     ...stored,
     data: stored.data || here.length ? here : undefined,
-    onWater: here.filter(presence => isOnWater(presence, now)).length,
+    userIdsOnWater: new Set(
+      here.filter(presence => isOnWater(presence, now)).map(({ userId }) => userId),
+    ),
   };
 }
 

@@ -6,6 +6,7 @@ import type { Advisor } from '~/domain/rigCall/advisor';
 import { callRig, type Wind } from '~/domain/rigCall/call';
 import { scalesForFoil } from '~/domain/rigCall/curve';
 import { formatSpeed, fromKnots, toKnots } from '~/domain/units';
+import type { MeasuredWind } from '~/domain/wind/sample';
 import { useUnit } from '~/hooks/useUnit';
 import { dotted } from '~/lib/format';
 import { basisWords, callWords } from '../util/callWords';
@@ -15,7 +16,7 @@ const SLIDER_KN = { min: 5, max: 42 };
 interface RigCallCardProps {
   advisor: Advisor;
   guideKnown: boolean;
-  wind: Wind;
+  wind: Wind & Partial<Pick<MeasuredWind, 'source'>>;
   /** The wind is the slider's, not a measured one. */
   trying: boolean;
   onTry(knots: number): void;
@@ -41,6 +42,7 @@ export function RigCallCard({
           {dotted(
             'Your rig call',
             trying ? `if it blows ${speed}` : speed,
+            wind.source === 'model' && 'forecast',
             scalesForFoil(advisor) && 'foil',
           )}
         </Text>

@@ -9,7 +9,7 @@ import { usePlace, useSpots } from '~/features/spot';
 import { useUnit } from '~/hooks/useUnit';
 import { dotted, formatClock } from '~/lib/format';
 import { LayersIcon, MapPinIcon, RepeatIcon, WindIcon } from '~/lib/icons';
-import { windWords } from '../util/windWords';
+import { describeMeasuredWind } from '../util/describeMeasuredWind';
 
 const TYPED = { title: 'Wind', detail: 'As you entered it' };
 const UNKNOWN = {
@@ -33,7 +33,7 @@ export function SessionFacts({ session, onOpenSpot, children }: SessionFactsProp
   const { timeZone } = usePlace(session.spotId);
   const { rig, rating, earlierRigs, rigChangedAt, measuredWinds } = session;
   const measured = measuredWinds[earlierRigs.length];
-  const untyped = measured ? windWords(measured, unit, timeZone) : UNKNOWN;
+  const untyped = measured ? describeMeasuredWind(measured, unit, timeZone) : UNKNOWN;
 
   return (
     <Rows>

@@ -8,14 +8,9 @@ import { Button, Failure, Icon, Row, Rows, Sheet, Text } from '~/components/ui';
 import { pieceName, sizeFigure } from '~/domain/gear';
 import { orBlank } from '~/domain/number';
 import { rigName } from '~/domain/rig';
-import {
-  RATING_NAMES,
-  RATINGS,
-  type MeasuredWind,
-  type Rating,
-  type SessionEntry,
-} from '~/domain/session';
+import { RATING_NAMES, RATINGS, type Rating, type SessionEntry } from '~/domain/session';
 import { typedWind, windText } from '~/domain/units';
+import type { MeasuredWind } from '~/domain/wind/sample';
 import { usePlace } from '~/features/spot';
 import { useAction } from '~/hooks/useAction';
 import { useUnit } from '~/hooks/useUnit';
@@ -29,7 +24,7 @@ import {
   MapPinIcon,
   WindIcon,
 } from '~/lib/icons';
-import { windWords } from '../util/windWords';
+import { describeMeasuredWind } from '../util/describeMeasuredWind';
 
 const RATING_ICONS = { small: ArrowDownIcon, right: CheckIcon, big: ArrowUpIcon };
 
@@ -115,7 +110,7 @@ export function WelcomeBackSheet({
         {measured && (
           <Row
             icon={WindIcon}
-            {...windWords(measured, unit, timeZone)}
+            {...describeMeasuredWind(measured, unit, timeZone)}
             onPress={() => setTyping(true)}
           />
         )}

@@ -16,7 +16,7 @@ import { SpotPin, type PinLook } from './SpotPin';
 interface SpotMapProps {
   handle: RefObject<MapHandle | null>;
   region: Region;
-  windAt(spotId: string): number | undefined;
+  getWindKn(spotId: string): number | undefined;
   riders: Readonly<Record<string, number>>;
   overdue: Readonly<Record<string, number>>;
   onRegionChange(region: Region): void;
@@ -27,7 +27,7 @@ interface SpotMapProps {
 export function SpotMap({
   handle,
   region,
-  windAt,
+  getWindKn,
   riders,
   overdue,
   onRegionChange,
@@ -43,7 +43,7 @@ export function SpotMap({
 
   const markers = groups.map(({ id, lat, lon, spots, splitsAt }): MapMarker => {
     const only = spots.length === 1 ? spots[0] : undefined;
-    const knots = max(spots.map(spot => windAt(spot.id)));
+    const knots = max(spots.map(spot => getWindKn(spot.id)));
     const look: PinLook = {
       ...(knots !== undefined && { figure: speedFigure(knots, unit), color: windColor(knots) }),
       riders: sumBy(spots, spot => riders[spot.id] ?? 0),

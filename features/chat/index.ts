@@ -1,0 +1,3 @@
+export * from './api/sendMessage';
+export * from './components/ChatComposer';
+export * from './components/ChatMessages';

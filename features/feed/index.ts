@@ -1,0 +1,3 @@
+export * from './api/useFeed';
+export * from './components/FeedEntryRow';
+export * from './components/SpotSuggestions';

@@ -1,0 +1,3 @@
+export * from './components/ConnectedAccounts';
+export * from './components/GarminNotice';
+export * from './hooks/useConnectGarmin';

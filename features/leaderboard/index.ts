@@ -1,0 +1,2 @@
+export * from './components/Leaderboard';
+export * from './hooks/useAchievements';

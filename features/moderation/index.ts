@@ -1,0 +1,3 @@
+export * from './api/useReports';
+export * from './components/ReportRow';
+export * from './hooks/useContentMenu';
