@@ -13,6 +13,7 @@ export default defineConfig({
   use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'app', testMatch: '*.spec.ts', teardown: 'indexes' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
     { name: 'indexes', testMatch: 'indexes.teardown.ts' },
   ],
 });

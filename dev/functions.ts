@@ -1,4 +1,4 @@
 import { createFunctions } from '~/functions/src/createFunctions';
 import { devServer } from './server/devServer';
 
-export const rigcall = createFunctions(devServer);
+export const rigcall = createFunctions(() => devServer);

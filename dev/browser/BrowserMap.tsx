@@ -1,5 +1,6 @@
 import L from 'leaflet';
-import 'leaflet/dist/leaflet.css';
+import groupBy from 'lodash/groupBy';
+import range from 'lodash/range';
 import {
   useEffect,
   useEffectEvent,
@@ -11,9 +12,10 @@ import {
 import { createPortal } from 'react-dom';
 import type { Region } from '~/domain/geo';
 import { usePalette } from '~/hooks/usePalette';
-import type { MapMarker, MapViewProps } from '~/services';
-import './browser.css';
+import type { MapLine, MapMarker, MapViewProps } from '~/services';
 import { coastlineLayer } from './coastline';
+import 'leaflet/dist/leaflet.css';
+import './browser.css';
 
 function show(map: L.Map, { lat, lon, latSpan, lonSpan }: Region): void {
   map.fitBounds(
@@ -34,6 +36,18 @@ function regionOf(map: L.Map): Region {
     latSpan: bounds.getNorth() - bounds.getSouth(),
     lonSpan: bounds.getEast() - bounds.getWest(),
   };
+}
+
+/** Leaflet has no multi-color polyline, so this returns one polyline per color. */
+function createPolylines({ points, colors, width }: MapLine): L.Polyline[] {
+  const positions = points.map(({ lat, lon }) => L.latLng(lat, lon));
+  const indexesByColor = groupBy(range(1, positions.length), index => colors[index]);
+  return Object.entries(indexesByColor).map(([color, indexes]) =>
+    L.polyline(
+      indexes.map(index => positions.slice(index - 1, index + 1)),
+      { color, weight: width, interactive: false },
+    ),
+  );
 }
 
 function Pin({ map, marker }: { map: L.Map; marker: MapMarker }): ReactNode {
@@ -109,12 +123,7 @@ export function BrowserMap({
 
   useEffect(() => {
     if (!map) return;
-    const drawn = lines?.map(({ points, color, width }) =>
-      L.polyline(
-        points.map(({ lat, lon }) => [lat, lon]),
-        { color, weight: width, interactive: false },
-      ),
-    );
+    const drawn = lines?.flatMap(createPolylines);
     // The coastline is too coarse for the scale of a track, which would seem to run over land.
     const layer = (drawn ? L.layerGroup(drawn) : coastlineLayer(palette)).addTo(map);
     return () => void layer.remove();

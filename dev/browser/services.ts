@@ -1,3 +1,4 @@
+import type { Request } from 'firebase-functions/https';
 import { browserLocalPersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import type { DeviceService, FileService } from '~/services';
@@ -37,10 +38,10 @@ const files: FileService = {
         );
       input.click();
     }),
-  async share({ name, mimeType, text }) {
+  async share({ name, mimeType, bytes }) {
     Object.assign(document.createElement('a'), {
       download: name,
-      href: URL.createObjectURL(new Blob([text], { type: mimeType })),
+      href: URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType })),
     }).click();
   },
 };

@@ -2,16 +2,19 @@ import { withoutId } from '~/domain/id';
 import { newPresence } from '~/domain/presence';
 import type { Profile } from '~/domain/profile';
 import { changeRig } from '~/domain/rigChange';
+import type { SessionEntry } from '~/domain/session';
 import { MINUTE } from '~/domain/time';
+import { analyzeTrack } from '~/domain/track/analyze';
 import { syncRider } from '~/functions/src/logbook/syncRider';
 import type { Server } from '~/functions/src/server';
 import { confirmSpot } from '~/functions/src/spot/confirmSpot';
 import { requireSpot } from '~/functions/src/spot/findSpot';
+import { importRecording } from '~/functions/src/track/importRecording';
 import { withoutTriggers } from '../runner/withoutTriggers';
 import { demoQuiver, demoRig, demoSessions } from './logbook';
 import { DEMO_CROWD, DEMO_LOGINS, DEMO_SPOTS, type DemoRider } from './riders';
-
-type Project = Pick<Server, 'db' | 'auth'>;
+import { seedCommunity } from './seedCommunity';
+import { simulateTrack } from './simulatedTrack';
 
 const { valdevaqueros, losLances, torbole, hoodRiver } = DEMO_SPOTS;
 
@@ -27,12 +30,35 @@ const ON_THE_WATER: [string, number, number, number?][] = [
   [hoodRiver, 48, 9],
 ];
 
+async function attachDemoTrack(
+  server: Server,
+  { id, userId, spotId, start, end, typedWindKn, discipline }: SessionEntry,
+): Promise<void> {
+  const cruisingKn = (discipline === 'wing' ? 8 : 13) + (typedWindKn ?? 0) / 2.5;
+  const samples = simulateTrack(
+    await requireSpot(server.db, spotId ?? ''),
+    { start, end },
+    cruisingKn,
+  );
+  const recording = { samples, description: '', deviceName: 'Simulated track' };
+  await importRecording(server, {
+    userId,
+    externalId: id,
+    source: 'manual',
+    span: { start, end },
+    recording,
+    analysis: analyzeTrack(samples),
+  });
+}
+
 async function addRider(
-  { db, auth }: Project,
+  server: Server,
   rider: DemoRider,
   sessionCount: number,
-  now: number,
+  trackCount: number,
 ): Promise<void> {
+  const { db, auth } = server;
+  const now = server.now();
   const { id, name: displayName, weightKg, discipline, moderator = false } = rider;
   await auth.importUsers([
     { uid: id, customClaims: { moderator }, providerData: [{ providerId: 'google.com', uid: id }] },
@@ -50,6 +76,7 @@ async function addRider(
     createdAt: now,
     isModerator: moderator,
     garminLinked: false,
+    garminStatus: 'ok',
   };
   const sessions = demoSessions(rider, sessionCount, now);
   const batch = db.batch();
@@ -61,6 +88,7 @@ async function addRider(
     for (const item of items) batch.set(db.doc(`${name}/${item.id}`), withoutId(item));
   }
   await batch.commit();
+  for (const session of sessions.slice(0, trackCount)) await attachDemoTrack(server, session);
   await syncRider(
     db,
     id,
@@ -70,7 +98,7 @@ async function addRider(
     await confirmSpot(db, await requireSpot(db, spotId), discipline);
 }
 
-async function launchCrowd({ db }: Project, now: number): Promise<void> {
+async function launchCrowd({ db }: Server, now: number): Promise<void> {
   for (const [index, rider] of DEMO_CROWD.entries()) {
     const [spotId, minutes = 0, size = 0, laterSize] = ON_THE_WATER[index] ?? [];
     if (!spotId) return;
@@ -94,11 +122,11 @@ async function launchCrowd({ db }: Project, now: number): Promise<void> {
 }
 
 /** Demo riders with simulated sessions. The server's own code derives everything else from them. */
-export async function seedDemo(project: Project): Promise<void> {
-  const now = Date.now();
+export async function seedDemo(server: Server): Promise<void> {
   await withoutTriggers(async () => {
-    for (const rider of DEMO_LOGINS) await addRider(project, rider, 32, now);
-    for (const rider of DEMO_CROWD) await addRider(project, rider, 20, now);
-    await launchCrowd(project, now);
+    for (const rider of DEMO_LOGINS) await addRider(server, rider, 32, 8);
+    for (const rider of DEMO_CROWD) await addRider(server, rider, 14 + (rider.weightKg % 12), 2);
+    await launchCrowd(server, server.now());
+    await seedCommunity(server);
   });
 }

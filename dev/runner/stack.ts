@@ -1,8 +1,10 @@
 import './environment';
-import { openProject } from '~/scripts/project';
+import { refreshForecasts } from '~/functions/src/weather/refreshForecasts';
+import { refreshStations } from '~/functions/src/weather/refreshStations';
 import { loadCatalogue } from '~/scripts/spots/loadCatalogue';
 import { APP_URL, PORTS, PROJECT_ID, STAND_INS_URL } from '../addresses';
 import { seedDemo } from '../demo/seedDemo';
+import { devServer } from '../server/devServer';
 import { startEmulators } from './emulators';
 import { checkPrerequisites } from './prerequisites';
 import { startProcess, waitUntil } from './processes';
@@ -49,12 +51,19 @@ async function serveApp(watch: boolean): Promise<void> {
 }
 
 async function startBackend(watch: boolean): Promise<void> {
-  startProcess('stand-ins', 'tsx', [...(watch ? ['watch'] : []), 'server/main.ts']);
+  startProcess(
+    'stand-ins',
+    'tsx',
+    watch ? ['watch', 'server/main.ts', '--schedules'] : ['server/main.ts'],
+  );
   await step('Starting the Firebase emulators', () => startEmulators(watch));
-  const project = openProject(PROJECT_ID);
-  await step('Loading the spots', () => loadCatalogue(project.db));
+
+  await step('Loading the spots', () => loadCatalogue(devServer.db));
   await waitUntil('the stand-in server', isStackRunning);
-  await step('Adding demo riders', () => seedDemo(project));
+  await step('Fetching the weather', () =>
+    Promise.all([refreshForecasts(devServer), refreshStations(devServer)]),
+  );
+  await step('Adding demo riders', () => seedDemo(devServer));
 }
 
 /** With `watch`, changes to the app, the functions and the rules apply as they are saved. */

@@ -1,6 +1,6 @@
 import { HOUR } from '~/domain/time';
-import { aPresence } from '../support/make';
-import { appProject, put } from '../support/project';
+import { buildPresence } from '../support/builders';
+import { getAppProject, putDocuments } from '../support/project';
 import { expect, test } from './fixtures';
 import { addGear, findSpot, goLive, onboard } from './steps';
 
@@ -113,10 +113,10 @@ test('the rig call answers at an empty spot, and follows the slider', async ({ r
 
 test('an outing that expired is offered once as a session', async ({ rider, spot }) => {
   const ana = await rider({ path: '/sessions' });
-  await put(
-    appProject().db,
+  await putDocuments(
+    getAppProject().db,
     'livePresence',
-    aPresence({ userId: ana.userId, spotId: spot.id, startedAt: Date.now() - 9 * HOUR }),
+    buildPresence({ userId: ana.userId, spotId: spot.id, startedAt: Date.now() - 9 * HOUR }),
   );
   await expect(ana.text('Log this session?')).toBeVisible();
   await ana.tap('Too big');

@@ -1,11 +1,11 @@
 import { HOST } from '~/dev/addresses';
 import { DEMO_SPOTS } from '~/dev/demo/riders';
-import { appProject } from '../support/project';
+import { getAppProject } from '../support/project';
 import { expect, test } from './fixtures';
 import { addGear, goLive } from './steps';
 
 const countOwn = async (collection, userId) =>
-  (await appProject().db.collection(collection).where('userId', '==', userId).get()).size;
+  (await getAppProject().db.collection(collection).where('userId', '==', userId).get()).size;
 
 const cached = (phone, ...names) =>
   phone.page.waitForFunction(

@@ -1,12 +1,12 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { MINUTE } from '~/domain/time';
-import { appProject } from '../support/project';
+import { getAppProject } from '../support/project';
 import { expect, test } from './fixtures';
 
 const presencesOf = async ({ userId }) =>
-  (await appProject().db.collection('livePresence').where('userId', '==', userId).get()).docs.map(
-    doc => doc.data(),
-  );
+  (
+    await getAppProject().db.collection('livePresence').where('userId', '==', userId).get()
+  ).docs.map(doc => doc.data());
 
 async function askForCheckIn(phone) {
   await phone.tap('Go live');

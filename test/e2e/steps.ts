@@ -33,3 +33,19 @@ export async function goLive(phone, sail = undefined) {
   await phone.tap('Go live now');
   await expect(phone.button("I'm back")).toBeVisible();
 }
+
+/** Picks `files`, a map from name to content, and waits until all are processed. */
+export async function importFiles(phone, files) {
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tap('Import files'),
+  ]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+  await phone.button('Done').waitFor();
+}

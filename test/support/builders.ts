@@ -5,7 +5,7 @@ import { newPresence } from '~/domain/presence';
 import { newSession } from '~/domain/session';
 import { DAY, HOUR } from '~/domain/time';
 
-export const aPiece = (type, size, label = '') => ({
+export const buildPiece = (type, size, label = '') => ({
   id: `${type}-${Math.round(size * 100)}`,
   type,
   size,
@@ -13,21 +13,21 @@ export const aPiece = (type, size, label = '') => ({
   sizeUnit: sizeScale(type).unit,
 });
 
-export const aGear = (type, size, fields = {}) => ({
-  ...aPiece(type, size),
+export const buildGear = (type, size, fields = {}) => ({
+  ...buildPiece(type, size),
   userId: 'ana',
   discipline: 'windsurf',
   retired: false,
   ...fields,
 });
 
-export const aRig = (size = 5.3, { discipline = 'windsurf', foil = false } = {}) => ({
-  power: aPiece(POWER_TYPES[discipline], size),
-  board: aPiece('board', 94),
-  finOrFoil: foil ? aPiece('foil', 1100) : null,
+export const buildRig = (size = 5.3, { discipline = 'windsurf', foil = false } = {}) => ({
+  power: buildPiece(POWER_TYPES[discipline], size),
+  board: buildPiece('board', 94),
+  finOrFoil: foil ? buildPiece('foil', 1100) : null,
 });
 
-export const aProfile = (fields = {}) => ({
+export const buildProfile = (fields = {}) => ({
   displayName: 'Ana',
   weightKg: 80,
   disciplines: ['windsurf'],
@@ -40,7 +40,7 @@ export const aProfile = (fields = {}) => ({
   ...fields,
 });
 
-export const aSpot = (fields = {}) => ({
+export const buildSpot = (fields = {}) => ({
   id: 'bay',
   name: 'Test Bay',
   lat: 36,
@@ -55,22 +55,22 @@ export const aSpot = (fields = {}) => ({
   ...fields,
 });
 
-export const aSession = ({ start = Date.now() - DAY, ...fields } = {}) =>
+export const buildSession = ({ start = Date.now() - DAY, ...fields } = {}) =>
   newSession({
     id: randomUUID(),
     userId: 'ana',
     spotId: 'bay',
     discipline: 'windsurf',
-    rig: aRig(),
+    rig: buildRig(),
     typedWindKn: 18,
     start,
     end: start + HOUR,
     ...fields,
   });
 
-export const aPresence = (fields = {}) => ({
+export const buildPresence = (fields = {}) => ({
   ...newPresence(
-    { id: randomUUID(), spotId: 'bay', discipline: 'windsurf', rig: aRig(), typedWindKn: null },
+    { id: randomUUID(), spotId: 'bay', discipline: 'windsurf', rig: buildRig(), typedWindKn: null },
     { id: 'ana', displayName: 'Ana' },
     Date.now(),
   ),

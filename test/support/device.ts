@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import type { Browser } from '@playwright/test';
 import { APP_URL } from '~/dev/addresses';
 import { readCatalogue } from '~/functions/src/spot/catalogue';
-import { aGear } from './make';
-import { appProject, createAccount, put } from './project';
+import { buildGear } from './builders';
+import { getAppProject, createAccount, putDocuments } from './project';
 
 export const QUIVER = [
   ['sail', 5.3, 'Freewave'],
@@ -13,7 +13,7 @@ export const QUIVER = [
 
 /** A place from the catalogue that no other test has, with no other spot near it. */
 export async function claimSpot() {
-  const { db } = appProject();
+  const { db } = getAppProject();
   const { spots, nearest, search } = await readCatalogue(db);
   for (;;) {
     const spot = spots[randomInt(spots.length)];
@@ -109,9 +109,9 @@ export async function openRider(
   const userId = id ?? (await createAccount(profile, claims));
   const discipline = profile?.disciplines?.[0] ?? 'windsurf';
   const items = gear.map(([type, size, label], index) =>
-    aGear(type, size, { id: `${userId}-${index}`, userId, label, discipline }),
+    buildGear(type, size, { id: `${userId}-${index}`, userId, label, discipline }),
   );
-  if (!id) await put(appProject().db, 'gear', items);
+  if (!id) await putDocuments(getAppProject().db, 'gear', items);
   const device = await openDevice(browser, { ...options, phone: { newRiderId: userId, ...phone } });
   await device.signIn(path);
   return { ...device, userId };
