@@ -2,12 +2,11 @@
 // the rows before it. It uses only what a phone holds: the published guide and the rider's habits.
 import { z } from 'zod';
 import { disciplineSchema } from '~/domain/discipline';
-import { guideShareOf } from '~/domain/logbook/derive';
 import { typedNumber } from '~/domain/number';
 import { WEIGHT_KG } from '~/domain/profile';
 import { habitsOf, type Ridden } from '~/domain/rigCall/habit';
 import { fitSizer } from '~/domain/rigCall/sizer';
-import { splitVotes } from '~/domain/rigCall/votes';
+import { buildVotesBySpot, splitVotes } from '~/domain/rigCall/votes';
 import { swapInTally, type Tally } from '~/domain/tally';
 import { runCommand } from './command';
 import { readRows } from './readRows';
@@ -45,10 +44,14 @@ runCommand('npm run backtest -- LOGBOOK.csv', ([file]) => {
       ...before,
       { id: String(index), spotId, discipline, weightKg, stretches: [stretch] },
     ];
-    const votesOf = (log: Ridden[]): Tally =>
-      guideShareOf(log.filter(entry => entry.spotId === spotId)).votes;
     logs.set(row.rider, after);
-    votesBySpot.set(spotId, swapInTally(votes, votesOf(before), votesOf(after)));
+    const previousVotes = buildVotesBySpot(before);
+    for (const [id, riderVotes] of Object.entries(buildVotesBySpot(after))) {
+      votesBySpot.set(
+        id,
+        swapInTally(votesBySpot.get(id) ?? {}, previousVotes[id] ?? {}, riderVotes),
+      );
+    }
     return sizer.sizeFor(windKn);
   });
   console.log(JSON.stringify({ advisedM2 }));

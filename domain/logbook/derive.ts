@@ -6,15 +6,23 @@ import { withoutId } from '../id';
 import { buildLeaderboardRows } from '../leaderboard';
 import type { Author } from '../profile';
 import type { Ridden } from '../rigCall/habit';
-import { voteKeysOf } from '../rigCall/votes';
+import { buildVotesBySpot } from '../rigCall/votes';
 import type { Guide } from '../rigGuide/guide';
 import { sizeKeysOf } from '../rigGuide/sizeTally';
 import type { LogEntry } from './entry';
 import { buildSummary } from './summary';
 
-/** One rider's part in a guide, from their sessions at its spot. */
-export function guideShareOf(atSpot: readonly Ridden[]): Guide {
-  return { sizes: countBy(atSpot.flatMap(sizeKeysOf)), votes: countBy(voteKeysOf(atSpot)) };
+/** Returns what one rider's `sessions` contribute to each guide, by spot id. */
+export function buildGuideShares(sessions: readonly Ridden[]): Record<string, Guide> {
+  const votesBySpot = buildVotesBySpot(sessions);
+  const sessionsBySpot = groupBy(
+    sessions.filter(({ spotId }) => spotId),
+    'spotId',
+  );
+  return mapValues(sessionsBySpot, (spotSessions, spotId) => ({
+    sizes: countBy(spotSessions.flatMap(sizeKeysOf)),
+    votes: votesBySpot[spotId] ?? {},
+  }));
 }
 
 export interface Derived {
@@ -38,13 +46,7 @@ export function deriveFromLog(author: Author | null, unsorted: readonly LogEntry
   // A total order, so that floating-point sums do not depend on the order of events.
   const entries = [...unsorted].sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
   return {
-    guideShares: mapValues(
-      groupBy(
-        entries.filter(({ spotId }) => spotId),
-        'spotId',
-      ),
-      guideShareOf,
-    ),
+    guideShares: buildGuideShares(entries),
     documents: {
       [`riderSummaries/${author.id}`]: buildSummary(entries),
       ...keyByPath('leaderboardRows', buildLeaderboardRows(author, entries)),

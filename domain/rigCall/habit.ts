@@ -8,11 +8,12 @@ import { logWind, scalesForFoil, startingLogSize, WIND_POWER } from './curve';
 
 export type Ridden = Pick<LogEntry, 'id' | 'spotId' | 'discipline' | 'weightKg' | 'stretches'>;
 
-// "Too small" or "too big" is about one size in a quiver. "Just right" is the surest evidence.
-const FEEL = {
-  small: { shift: 0.14, trust: 0.6 },
+// `shift` is about one size step in a quiver, on a log scale. Any rating bounds how far the logged
+// size was from the right one, so an unrated session has half the weight.
+const RATING_CORRECTIONS = {
+  small: { shift: 0.14, trust: 1 },
   right: { shift: 0, trust: 1 },
-  big: { shift: -0.14, trust: 0.6 },
+  big: { shift: -0.14, trust: 1 },
   unrated: { shift: 0, trust: 0.5 },
 };
 
@@ -48,7 +49,7 @@ function pointsOf(session: Ridden): Point[] {
   return session.stretches.flatMap(({ size, foil, windKn, rating }) => {
     if (!windKn) return [];
     const setup = { discipline: session.discipline, weightKg: session.weightKg, foil };
-    const { shift, trust } = FEEL[rating ?? 'unrated'];
+    const { shift, trust } = RATING_CORRECTIONS[rating ?? 'unrated'];
     const wind = logWind(windKn);
     const offset = Math.log(size) + shift - startingLogSize(setup) - WIND_POWER * wind;
     return Math.abs(offset) > WILDEST_OFFSET

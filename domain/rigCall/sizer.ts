@@ -1,5 +1,6 @@
+import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { DISCIPLINES } from '../discipline';
+import { DISCIPLINES, type Discipline } from '../discipline';
 import { clamp } from '../number';
 import type { Tally } from '../tally';
 import {
@@ -18,12 +19,13 @@ import { readVotes, type Vote } from './votes';
 const USUAL = { discipline: 0.15, spot: 0.1, rider: 0.1, slope: 0.15, foil: 0.1 };
 const SESSION_NOISE = 0.1;
 const SLOPE_VOTE_NOISE = 0.25;
+const MIN_POOLED_VOTE_COUNT = 3;
 /** A vote this far from the middle one counts half, and further out soon nothing. */
 const OUTLIER = 0.3;
 /** Always negative, so more wind never gives a larger size. */
 const WIND_POWERS = { min: -1.3, max: -0.3 };
 
-type Clue = Evidence<keyof typeof USUAL>;
+type SizeEvidence = Evidence<keyof typeof USUAL>;
 
 /** What a phone holds: the spot's published votes and the rider's own habits. */
 export interface Experience {
@@ -44,16 +46,39 @@ function discountOutliers(votes: Vote[]): Vote[] {
   }));
 }
 
-function cluesFromSpot({ discipline }: Setup, votes: Tally): Clue[] {
-  const perVote = USUAL.rider ** 2 + SESSION_NOISE ** 2 / 2;
-  const slopes = discountOutliers(readVotes(votes, discipline, 'slope')).map(
-    ({ value, riders }): Clue => ({
-      of: { slope: 1 },
-      value,
-      variance: SLOPE_VOTE_NOISE ** 2 / riders,
-    }),
+/** Pools the votes of all disciplines. With fewer than three, no outlier can be identified. */
+function readPooledVotes(votes: Tally, kind: 'slope' | 'contrast'): Vote[] {
+  const pooled = DISCIPLINES.flatMap(discipline => readVotes(votes, discipline, kind));
+  return sumBy(pooled, 'riders') < MIN_POOLED_VOTE_COUNT ? [] : discountOutliers(pooled);
+}
+
+function getSlopeEvidence(discipline: Discipline, votes: Tally): SizeEvidence[] {
+  return Object.entries(groupBy(readPooledVotes(votes, 'slope'), 'discipline')).map(
+    ([voterDiscipline, slopeVotes]) => {
+      const riderCount = sumBy(slopeVotes, 'riders');
+      const value = sumBy(slopeVotes, vote => vote.value * vote.riders) / riderCount;
+      const disciplineVariance = voterDiscipline === discipline ? 0 : USUAL.slope ** 2;
+      return {
+        of: { slope: 1 },
+        value,
+        variance: disciplineVariance + SLOPE_VOTE_NOISE ** 2 / riderCount,
+      };
+    },
   );
-  const offsets = DISCIPLINES.flatMap((theirs): Clue[] => {
+}
+
+function getContrastEvidence(discipline: Discipline, votes: Tally): SizeEvidence[] {
+  const variancePerVote = SESSION_NOISE ** 2 + USUAL.spot ** 2 / 2;
+  return readPooledVotes(votes, 'contrast').map(vote => ({
+    of: { spot: 1, slope: vote.discipline === discipline ? vote.wind : 0 },
+    value: vote.value,
+    variance: variancePerVote / vote.riders,
+  }));
+}
+
+function getSpotEvidence({ discipline }: Setup, votes: Tally): SizeEvidence[] {
+  const perVote = USUAL.rider ** 2 + SESSION_NOISE ** 2 / 2;
+  const offsets = DISCIPLINES.flatMap((theirs): SizeEvidence[] => {
     const cast = discountOutliers(readVotes(votes, theirs, 'offset'));
     if (theirs === discipline || !cast.length) {
       return cast.map(({ value, wind, foil, riders }) => ({
@@ -67,12 +92,16 @@ function cluesFromSpot({ discipline }: Setup, votes: Tally): Clue[] {
     const value = sumBy(cast, vote => vote.value * vote.riders) / riders;
     return [{ of: { spot: 1 }, value, variance: USUAL.discipline ** 2 + perVote / riders }];
   });
-  return [...slopes, ...offsets];
+  return [
+    ...getSlopeEvidence(discipline, votes),
+    ...getContrastEvidence(discipline, votes),
+    ...offsets,
+  ];
 }
 
-function cluesFromHabit(habit: Habit, spotId: string | null): Clue[] {
+function getHabitEvidence(habit: Habit, spotId: string | null): SizeEvidence[] {
   const here = spotId !== null && habit.spotId === spotId;
-  const level: Clue = {
+  const level: SizeEvidence = {
     of: { discipline: 1, rider: 1, spot: Number(here), slope: habit.wind, foil: habit.foil },
     value: habit.offset,
     variance: SESSION_NOISE ** 2 / habit.trust + (here ? 0 : USUAL.spot ** 2),
@@ -93,8 +122,8 @@ export interface Sizer {
 export function fitSizer(setup: Setup, { spotId, votes, habits }: Experience): Sizer {
   const own = habits.filter(({ discipline }) => discipline === setup.discipline);
   const found = estimate(USUAL, [
-    ...cluesFromSpot(setup, votes),
-    ...own.flatMap(habit => cluesFromHabit(habit, spotId)),
+    ...getSpotEvidence(setup, votes),
+    ...own.flatMap(habit => getHabitEvidence(habit, spotId)),
   ]);
   const level =
     startingLogSize(setup) +
