@@ -42,7 +42,7 @@ export function Screen({
         <View
           className={classes(
             'flex-row items-center',
-            top ? 'min-h-[68px] flex-wrap gap-x-3 px-4 pt-3' : 'min-h-16 px-1 pt-2',
+            top ? 'min-h-[68px] flex-wrap content-center gap-x-3 px-4 pt-3' : 'min-h-16 px-1 pt-2',
           )}
         >
           {!top && <BackButton />}

@@ -68,6 +68,6 @@ export function sizeFigure(size: number, unit: SizeUnit = 'm2'): string {
 export function pieceName({ type, label, size, sizeUnit }: Omit<Piece, 'id'>): string {
   const figures = label.match(/\d+([.,]\d+)?/g) ?? [];
   if (figures.some(figure => Number(figure.replace(',', '.')) === size)) return label;
-  const symbol = sizeUnit === 'm2' ? '' : ` ${SIZE_SYMBOLS[sizeUnit]}`;
+  const symbol = sizeUnit === 'm2' ? '' : `\u00a0${SIZE_SYMBOLS[sizeUnit]}`;
   return `${label || GEAR_NAMES[type]} ${sizeFigure(size, sizeUnit)}${symbol}`;
 }

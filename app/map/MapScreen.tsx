@@ -29,7 +29,7 @@ const NEARBY_SPAN = 0.4;
 const WITHOUT_A_SPOT = regionAround({ lat: 42, lon: 4 }, 40);
 /** More are in the Feed. */
 const ALERTS_SHOWN = 2;
-const { seeThrough } = StyleSheet.create({ seeThrough: { pointerEvents: 'box-none' } });
+const { passesTouches } = StyleSheet.create({ passesTouches: { pointerEvents: 'box-none' } });
 
 function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode {
   const { navigate } = useRoutes();
@@ -41,7 +41,7 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
   const [region, setRegion] = useState(first ? regionAround(first, NEARBY_SPAN) : WITHOUT_A_SPOT);
   const [searching, setSearching] = useState(false);
   const [askedNearMe, setAskedNearMe] = useState(false);
-  const { position, locate } = usePosition();
+  const { position, status: locationStatus, locate } = usePosition();
   const counts = useRiderCounts();
   const pinWinds = usePinWinds(region);
   const [centerSpot] = nearest(region, 1);
@@ -70,7 +70,7 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
         onRegionChange={setRegion}
         onOpen={open}
       />
-      <View className='absolute inset-x-4 gap-2.5' style={[seeThrough, { top: top + 12 }]}>
+      <View className='absolute inset-x-4 gap-2.5' style={[passesTouches, { top: top + 12 }]}>
         <SearchBar onPress={() => setSearching(true)}>
           <IconButton
             label='Add a spot'
@@ -87,35 +87,42 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
             onOpen={spotId => navigate('Spot', { spotId, tab: 'riders' })}
           />
         ))}
-        <WindLegend fetchedAt={centerSpot && pinWinds.getFetchedAt(centerSpot.id)} />
+        {!late.length && (
+          <WindLegend fetchedAt={centerSpot && pinWinds.getFetchedAt(centerSpot.id)} />
+        )}
       </View>
       {/* Clear of the map provider's logo and legal link, which must stay visible. */}
-      <View className='absolute inset-x-4 bottom-8 gap-2.5' style={seeThrough}>
-        <View className='flex-row flex-wrap justify-end gap-2' style={seeThrough}>
-          {!live && (
-            <MapButton label='Go live' icon={RadioIcon} onPress={() => navigate('GoLive')} />
-          )}
-          <MapButton
-            label='Near me'
-            icon={LocateFixedIcon}
-            busy={nearMe.busy}
-            onPress={nearMe.run}
-          />
-        </View>
-        {askedNearMe && (
+      <View className='absolute inset-x-4 bottom-8 gap-2.5' style={passesTouches}>
+        {askedNearMe && locationStatus === 'denied' ? (
           <PermissionNotice
             kind='location'
             text='Near me needs your position, which never leaves this phone. You can still search for a spot.'
             onDismiss={() => setAskedNearMe(false)}
           />
-        )}
-        {featured && (
-          <SpotCard
-            spot={featured}
-            reason={near && position ? `${formatKm(distanceKm(position, near))} from you` : usual}
-            riders={counts.riders[featured.id]}
-            onPress={open}
-          />
+        ) : (
+          <>
+            <View className='flex-row flex-wrap justify-end gap-2' style={passesTouches}>
+              {!live && (
+                <MapButton label='Go live' icon={RadioIcon} onPress={() => navigate('GoLive')} />
+              )}
+              <MapButton
+                label='Near me'
+                icon={LocateFixedIcon}
+                busy={nearMe.busy}
+                onPress={nearMe.run}
+              />
+            </View>
+            {featured && (
+              <SpotCard
+                spot={featured}
+                reason={
+                  near && position ? `${formatKm(distanceKm(position, near))} from you` : usual
+                }
+                riders={counts.riders[featured.id]}
+                onPress={open}
+              />
+            )}
+          </>
         )}
       </View>
       {searching && (

@@ -24,7 +24,7 @@ export function CountChart({ columns }: CountChartProps): ReactNode {
       role='img'
       aria-label={columns.map(({ name, count }) => `${name} ${count}`).join(', ')}
       onLayout={onLayout}
-      className='min-h-36 overflow-hidden'
+      className='min-h-[132px] overflow-hidden'
     >
       {plotWidth > 0 && (
         <BarChart

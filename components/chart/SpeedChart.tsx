@@ -34,7 +34,7 @@ export function SpeedChart({
       role='img'
       aria-label={label}
       onLayout={onLayout}
-      className='min-h-36 overflow-hidden'
+      className='min-h-[132px] overflow-hidden'
     >
       {plotWidth > 0 && (
         <LineChart

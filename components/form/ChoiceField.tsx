@@ -8,18 +8,19 @@ interface ChoiceFieldProps<T> {
   name: string;
   label: string;
   hint?: string;
+  fillsRow?: boolean;
   options: readonly Option<T>[];
 }
 
 /** One of the options, or any number of them where the field holds a list. */
-export function ChoiceField<T>({ name, label, hint, options }: ChoiceFieldProps<T>): ReactNode {
+export function ChoiceField<T>({ name, label, hint, ...chips }: ChoiceFieldProps<T>): ReactNode {
   const { value, error, onChange } = useField<T | T[]>(name);
   const multiple = Array.isArray(value);
   return (
     <Field label={label} hint={hint} error={error}>
       <Chips
         label={label}
-        options={options}
+        {...chips}
         multiple={multiple}
         picked={multiple ? value : [value]}
         onPress={pressed => onChange(multiple ? xor(value, [pressed]) : pressed)}

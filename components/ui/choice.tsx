@@ -53,7 +53,7 @@ export function Segmented<T>({
           >
             <View
               className={classes(
-                'grow items-center justify-center rounded-[8px] px-3',
+                'grow items-center justify-center rounded-[8px] px-2',
                 checked && 'bg-raised',
               )}
             >
@@ -71,6 +71,8 @@ export function Segmented<T>({
 interface ChipsProps<T> extends ChoiceProps<T> {
   picked: readonly T[];
   multiple?: boolean;
+  /** Gives the chips equal widths that fill the row. For short labels. */
+  fillsRow?: boolean;
   onPress(value: T): void;
 }
 
@@ -79,6 +81,7 @@ export function Chips<T>({
   options,
   picked,
   multiple,
+  fillsRow,
   onPress,
   className,
 }: ChipsProps<T>): ReactNode {
@@ -98,6 +101,7 @@ export function Chips<T>({
             onPress={() => onPress(value)}
             className={classes(
               'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border px-3.5 py-2 active:opacity-70',
+              fillsRow && 'min-w-11 grow px-1',
               checked ? 'border-primary bg-tint' : 'border-border bg-card',
             )}
           >

@@ -4,7 +4,8 @@ import { Row, Text } from '~/components/ui';
 import { WindChip } from '~/components/Wind';
 import { DISCIPLINE_NAMES } from '~/domain/discipline';
 import type { FeedEntry } from '~/domain/feed';
-import { isFoilRig, rigName } from '~/domain/rig';
+import { pieceName } from '~/domain/gear';
+import { rigName } from '~/domain/rig';
 import { formatSpeed } from '~/domain/units';
 import { usePlace } from '~/features/spot';
 import { useRider } from '~/hooks/useRider';
@@ -25,17 +26,17 @@ export function FeedEntryRow({ entry, now, onOpenSpot }: FeedEntryRowProps): Rea
   return (
     <Row
       leading={<SizeTile piece={rig.power} />}
-      title={
-        rigName({ ...rig, finOrFoil: isFoilRig(rig) ? rig.finOrFoil : null }) ||
-        `${DISCIPLINE_NAMES[entry.discipline]} session`
-      }
-      detail={`${riderName} at ${name}`}
+      title={rig.power ? pieceName(rig.power) : `${DISCIPLINE_NAMES[entry.discipline]} session`}
+      detail={rigName({ ...rig, power: null })}
       trailing={windKn !== null && <WindChip knots={windKn} />}
       onPress={() => onOpenSpot(entry.spotId)}
     >
+      <Text variant='caption' className='pt-1 font-medium text-foreground'>
+        {dotted(riderName, formatDay(start, timeZone, now))}
+      </Text>
+      <Text variant='caption'>{name}</Text>
       <Text variant='caption'>
         {dotted(
-          formatDay(start, timeZone, now),
           formatDuration(end - start),
           topSpeedKn !== null && `top ${formatSpeed(topSpeedKn, unit, 1)}`,
           entry.deviceName,

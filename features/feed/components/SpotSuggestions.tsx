@@ -52,7 +52,7 @@ export function SpotSuggestions({ onOpenSpot }: { onOpenSpot(spotId: string): vo
               <SpotRow
                 key={spot.id}
                 spot={spot}
-                from={origin}
+                from={position}
                 controls={<FollowButton spot={spot} />}
                 onPress={({ id }) => onOpenSpot(id)}
               />

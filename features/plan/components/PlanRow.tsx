@@ -1,4 +1,5 @@
 import capitalize from 'lodash/capitalize';
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ import { useAction } from '~/hooks/useAction';
 import { useNow } from '~/hooks/useNow';
 import { useRider } from '~/hooks/useRider';
 import { useUnit } from '~/hooks/useUnit';
-import { dotted, formatMoment, withZone } from '~/lib/format';
+import { formatMoment, withZone } from '~/lib/format';
 import { CalendarIcon, EllipsisIcon } from '~/lib/icons';
 import type { WithPending } from '~/lib/outbox/documentJobs';
 import { cancelPlan } from '../api/cancelPlan';
@@ -93,7 +94,10 @@ export function PlanRow({ plan, onOpenSpot, onOpenMenu }: PlanRowProps): ReactNo
     <View className='gap-1 pb-3'>
       <Row
         title={withZone(formatMoment(startsAt, timeZone, now), timeZone, startsAt)}
-        detail={dotted(onOpenSpot && name, state === 'open' ? openDetail : capitalize(state))}
+        detail={compact([
+          onOpenSpot && name,
+          state === 'open' ? openDetail : capitalize(state),
+        ]).join('\n')}
         leading={
           <WindTile knots={hour?.windKn ?? null}>
             {hour ? undefined : <Icon as={CalendarIcon} color='subtle' />}
@@ -101,7 +105,7 @@ export function PlanRow({ plan, onOpenSpot, onOpenMenu }: PlanRowProps): ReactNo
         }
         onPress={onOpenSpot && (() => onOpenSpot(spotId))}
       />
-      {!!note && <Text>{note}</Text>}
+      {!!note && <Text className='pb-1'>{note}</Text>}
       <PendingTag pending={plan.pending} />
       <View className='flex-row flex-wrap items-center justify-end gap-x-1'>
         <Text variant='caption' className='grow basis-32'>

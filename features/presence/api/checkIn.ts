@@ -15,8 +15,8 @@ import { settleCheckIn } from './settleCheckIn';
 interface CheckInLink extends Link {
   outbox: Outbox;
   network: NetworkService;
-  /** How long the write has to arrive. */
-  patience?: number;
+  /** The time within which the write must reach the server. */
+  timeoutMs?: number;
 }
 
 type Write = (transaction: Transaction, sendBy: number, exists: boolean) => void;
@@ -28,11 +28,11 @@ async function writeByDeadline(
   verb: 'start' | 'extend',
   write: Write,
 ): Promise<void> {
-  const { db, clock, outbox, network, patience = 8 * SECOND } = link;
+  const { db, clock, outbox, network, timeoutMs = 8 * SECOND } = link;
   const failed = new Refusal(`Could not ${verb} check-in, no connection`);
   if (!network.isOnline()) throw failed;
 
-  const sendBy = clock.now() + patience;
+  const sendBy = clock.now() + timeoutMs;
   // Stored first, so that the outcome is looked up even if the app dies while it waits.
   const marker = await outbox.add(settleCheckIn, { id, sendBy, extending: verb === 'extend' });
   const attempt = { sent: false, abandoned: false };
@@ -46,7 +46,7 @@ async function writeByDeadline(
         attempt.sent = true;
         write(transaction, sendBy, stored.exists());
       },
-      patience,
+      timeoutMs,
     );
   } catch (error) {
     attempt.abandoned = true;

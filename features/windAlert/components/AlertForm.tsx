@@ -72,6 +72,7 @@ export function AlertForm({ initial, ...screen }: AlertFormProps): ReactNode {
       </View>
       <CompassField name='dirs' label='Wind from' />
       <ChoiceField
+        fillsRow
         name='days'
         label='Days'
         options={WEEKDAY_NAMES.map((label, value) => ({ label, value }))}

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { PendingTag, Row, Switch, Tag } from '~/components/ui';
 import { MINUTE } from '~/domain/time';
-import { speedRange, UNIT_SYMBOLS } from '~/domain/units';
 import type { AlertEntry } from '~/domain/windAlert/alert';
 import { usePlace } from '~/features/spot';
 import { useAction } from '~/hooks/useAction';
 import { useNow } from '~/hooks/useNow';
 import { useRider } from '~/hooks/useRider';
 import { useUnit } from '~/hooks/useUnit';
-import { dotted, formatMoment } from '~/lib/format';
+import { formatMoment } from '~/lib/format';
 import { WindIcon } from '~/lib/icons';
 import type { WithPending } from '~/lib/outbox/documentJobs';
 import { saveAlert } from '../api/saveAlert';
 import { useMatchingPeriods } from '../hooks/useMatchingPeriods';
-import { formatAlertWindow } from '../util/formatAlert';
+import { formatAlertTimes, formatAlertWind } from '../util/formatAlert';
 
 export function AlertRow({
   alert,
@@ -31,10 +30,7 @@ export function AlertRow({
   return (
     <Row
       title={name}
-      detail={dotted(
-        `${speedRange({ min: alert.minKn, max: alert.maxKn }, unit)} ${UNIT_SYMBOLS[unit]}`,
-        formatAlertWindow(alert),
-      )}
+      detail={`${formatAlertWind(alert, unit)}\n${formatAlertTimes(alert)}`}
       controls={
         <Switch label={`Alert for ${name}`} checked={alert.enabled} onChange={setEnabled.run} />
       }

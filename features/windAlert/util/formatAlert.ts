@@ -1,5 +1,6 @@
 import { SECTORS } from '~/domain/compass';
 import { WEEKDAY_NAMES } from '~/domain/time';
+import { speedRange, UNIT_SYMBOLS, type SpeedUnit } from '~/domain/units';
 import type { AlertEntry } from '~/domain/windAlert/alert';
 import { dotted } from '~/lib/format';
 
@@ -16,12 +17,19 @@ function formatSelection(
   return selected.length === names.length ? allLabel : selected.join(', ');
 }
 
-/** Example: "E, SE · Sat, Sun · 10:00–19:00". */
-export function formatAlertWindow({ dirs, days, fromHour, toHour }: AlertEntry): string {
+/** Example: "15–25 kn · E, SE". */
+export function formatAlertWind({ minKn, maxKn, dirs }: AlertEntry, unit: SpeedUnit): string {
+  return dotted(
+    `${speedRange({ min: minKn, max: maxKn }, unit)} ${UNIT_SYMBOLS[unit]}`,
+    formatSelection(SECTORS, dirs, 'any direction'),
+  );
+}
+
+/** Example: "Sat, Sun · 10:00–19:00". */
+export function formatAlertTimes({ days, fromHour, toHour }: AlertEntry): string {
   const isAllDay = fromHour === toHour % 24;
   return dotted(
-    formatSelection(SECTORS, dirs, 'Any direction'),
-    formatSelection(WEEKDAY_NAMES, days, 'every day'),
+    formatSelection(WEEKDAY_NAMES, days, 'Every day'),
     !isAllDay && `${formatHour(fromHour)}–${formatHour(toHour)}`,
   );
 }
