@@ -82,3 +82,8 @@
 .workbench button {
   cursor: pointer;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -81,15 +81,20 @@ export function createControlRoutes(
   garmin: GarminStandInState,
 ): Router {
   const pushes: Push[] = [];
+  // `setReading` edits the station index, so calls must not overlap.
+  let previousReading = Promise.resolve('');
   return Router()
     .use(json({ limit: '1mb' }))
     .get('/pushes', ({ query }, response) =>
       response.json(pushes.filter(({ token }) => token === query.token)),
     )
     .post('/pushes', ({ body }, response) => response.json(pushes.push(...body)))
-    .post('/reading', async ({ body }, response) =>
-      response.json(await setReading(overrides, readingSchema.parse(body))),
-    )
+    .post('/reading', async ({ body }, response) => {
+      previousReading = previousReading
+        .catch(String)
+        .then(() => setReading(overrides, readingSchema.parse(body)));
+      response.json(await previousReading);
+    })
     .post('/garmin-activity', async ({ body }, response) =>
       response.json(await sendActivity(garmin, activitySchema.parse(body))),
     )

@@ -11,7 +11,10 @@ import { openBackend } from '~/services/backend';
 import { HOST, PORTS, PROJECT_ID } from '../addresses';
 
 export function openEmulators(persistence: Persistence, firestorePort = PORTS.firestore): Backend {
-  const backend = openBackend({ projectId: PROJECT_ID, apiKey: 'emulator' }, persistence);
+  // Under CPU load the SDK would fall back to long polling, on which the emulator stalls listeners.
+  const backend = openBackend({ projectId: PROJECT_ID, apiKey: 'emulator' }, persistence, {
+    experimentalAutoDetectLongPolling: false,
+  });
   connectAuthEmulator(backend.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(backend.db, HOST, firestorePort);
   connectFunctionsEmulator(backend.functions, HOST, PORTS.functions);

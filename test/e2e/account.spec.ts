@@ -1,5 +1,7 @@
+import { unzipSync } from 'fflate';
+import { buildGpx, buildSamples, GYBE_LEGS } from '../support/tracks';
 import { expect, test } from './fixtures';
-import { onboard } from './steps';
+import { downloadFile, importFiles, listOwnDocuments, onboard } from './steps';
 
 test('acceptance 1: onboarding leads to an empty Quiver', async ({ device }) => {
   const phone = await device();
@@ -48,4 +50,26 @@ test('a wide window frames the app, with a panel that works the stand-ins', asyn
 
   await page.getByLabel('Offline').check();
   await expect(app.getByText(/Offline · saved/).last()).toBeVisible();
+});
+
+test('the export is a zip archive with the account and its tracks', async ({ rider, spot }) => {
+  const ana = await rider({ path: '/sessions' });
+  await importFiles(ana, { 'ride.gpx': buildGpx(buildSamples(GYBE_LEGS, { origin: spot })) });
+  await ana.page.goto('/settings');
+  const entries = unzipSync(await downloadFile(ana, /Export my data/));
+  expect(Object.keys(entries)).toEqual([
+    'account.json',
+    expect.stringMatching(/^tracks\/.*\.gpx\.gz$/),
+  ]);
+});
+
+test('deleting the account signs out and leaves nothing on the phone', async ({ rider }) => {
+  const ana = await rider({ path: '/delete-account' });
+  await ana.tap('Delete my account');
+  await expect(ana.text('Type DELETE to confirm')).toBeVisible();
+  await ana.field('Type DELETE').fill('delete');
+  await ana.tap('Delete my account');
+  await expect(ana.button('Continue with Google')).toBeVisible();
+  expect(await ana.page.evaluate(() => Object.keys(localStorage).join())).not.toContain(ana.userId);
+  expect(await listOwnDocuments(ana, 'gear')).toEqual([]);
 });

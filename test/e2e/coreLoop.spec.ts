@@ -31,6 +31,7 @@ test('three riders fill a guide from empty accounts, and edits move it back', as
     await findSpot(phone, spot);
     await goLive(phone);
     await phone.tap("I'm back");
+    await phone.tap(/Open-Meteo model/);
     await phone.field('Wind').fill(wind);
     await phone.tap('Just right');
     await phone.tab('Rig guide').click();
@@ -83,7 +84,7 @@ test('changes of rig show to others, and two the same way make a trend', async (
   await ana.tap('Share my rig');
   await expect
     .poll(async () => (await ana.phone()).lastAction)
-    .toBe(`Shared: On the water at ${spot.name} · Wave 4.7 · Quad 94 l`);
+    .toBe(`Shared: On the water at ${spot.name} · Wave 4.7 · Quad 94\u00a0l`);
 
   await ana.tap("I'm back");
   await ana.tap("Don't log");

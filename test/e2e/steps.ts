@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { postControl } from '~/dev/controlClient';
+import { getAppProject, getDocument } from '../support/project';
 import { expect } from './fixtures';
 
 export async function onboard(phone, name, weight = '80') {
@@ -48,4 +51,37 @@ export async function importFiles(phone, files) {
     })),
   );
   await phone.button('Done').waitFor();
+}
+
+export function setReading({ lat, lon }, windKn, ageMinutes = 0) {
+  return postControl('reading', { lat, lon, windKn, ageMinutes });
+}
+
+export async function sendChatMessage(phone, text) {
+  await phone.field('Message').fill(text);
+  await phone.tap('Send');
+}
+
+/** Returns the file that pressing the button `name` shares. */
+export async function downloadFile(phone, name) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(name)]);
+  return readFileSync(await download.path());
+}
+
+export async function listOwnDocuments({ userId }, collection) {
+  const { docs } = await getAppProject()
+    .db.collection(collection)
+    .where('userId', '==', userId)
+    .get();
+  return docs.map(doc => ({ id: doc.id, ...doc.data() }));
+}
+
+/** Saves the alert in the open editor, and waits until the server can send it. Returns the push token. */
+export async function saveAlertAndWait(phone) {
+  await phone.tap('Save alert');
+  const readToken = async () =>
+    (await getDocument(getAppProject().db, `users/${phone.userId}`)).pushToken;
+  await expect.poll(() => listOwnDocuments(phone, 'windAlerts')).toHaveLength(1);
+  await expect.poll(readToken).not.toBeNull();
+  return readToken();
 }

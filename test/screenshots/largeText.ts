@@ -1,14 +1,15 @@
 /** Emulates a system font scale of 2, which react-native-web lacks. It respects `maxFontSizeMultiplier`. */
 export function simulateLargeText(page) {
   return page.addInitScript(() => {
+    // react-native-web does not pass the scaling props to the DOM, so they are read from the React tree.
     function getFontScale(element) {
-      const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
-      const props = element[fiberKey]?.return?.memoizedProps ?? {};
-      const textProps =
-        'value' in props && !element.matches('input, textarea')
-          ? element[fiberKey].return.return.memoizedProps
-          : props;
-      return textProps.allowFontScaling === false ? 1 : (textProps.maxFontSizeMultiplier ?? 1);
+      let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
+      for (; fiber; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      }
+      return 1;
     }
 
     new MutationObserver(() => {

@@ -24,7 +24,7 @@ export const DEMO_SCREENS = [
   ['insights', '/insights', 'fastest'],
   ['more', '/more', 'Settings'],
   ['leaderboards', '/leaderboards', 'Demo rider'],
-  ['alerts', '/alerts', 'every day'],
+  ['alerts', '/alerts', 'Every day'],
   ['alert-editor', '/edit-alert?alertId=demo-moderator-alert', 'Wind from'],
   ['plan-editor', `${spotPath}/add-plan`, 'gusts'],
   ['add-spot', '/add-spot?lat=36.04&lon=-5.64', 'Good for'],

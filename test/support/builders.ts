@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { POWER_TYPES } from '~/domain/discipline';
 import { sizeScale } from '~/domain/gear';
+import { toLogEntry } from '~/domain/logbook/entry';
+import { createPlan } from '~/domain/plan';
 import { newPresence } from '~/domain/presence';
-import { newSession } from '~/domain/session';
+import { newSession, sessionSchema } from '~/domain/session';
 import { DAY, HOUR } from '~/domain/time';
+import { encodeSamples } from '~/domain/wind/sample';
+import { createAlertEntry } from '~/domain/windAlert/alert';
 
 export const buildPiece = (type, size, label = '') => ({
   id: `${type}-${Math.round(size * 100)}`,
@@ -76,3 +80,46 @@ export const buildPresence = (fields = {}) => ({
   ),
   ...fields,
 });
+
+export const buildAlert = (fields = {}) => ({
+  ...createAlertEntry({ id: randomUUID(), userId: 'ana', spotId: 'bay' }),
+  maxKn: 25,
+  ...fields,
+});
+
+export const buildPlan = (fields = {}) => ({
+  ...createPlan({
+    id: randomUUID(),
+    spotId: 'bay',
+    startsAt: Date.now() + DAY,
+    note: 'Meet at noon',
+    creatorId: 'ana',
+    creatorName: 'Ana',
+  }),
+  ...fields,
+});
+
+export const buildWindSample = (at, windKn = 18, fields = {}) => ({
+  at,
+  windKn,
+  gustKn: null,
+  dirDeg: 90,
+  ...fields,
+});
+
+export function buildLogEntry({ weightKg = 80, timeZone = 'Europe/Madrid', ...fields } = {}) {
+  const session = sessionSchema.parse(buildSession(fields));
+  return toLogEntry(session, { spotId: session.spotId, timeZone, weightKg });
+}
+
+export function buildStation(id, position, readings) {
+  return {
+    id,
+    ...position,
+    source: 'metar',
+    name: id,
+    spotIds: ['bay'],
+    reading: readings.at(-1),
+    history: encodeSamples(readings),
+  };
+}
