@@ -1,5 +1,5 @@
-import { Parser } from 'htmlparser2';
-import memoize from 'lodash/memoize';
+import unescape from 'lodash/unescape';
+import { Parser } from 'saxen';
 import { Refusal } from '~/domain/refusal';
 import { TRUNCATED_FILE_MESSAGE, UNKNOWN_FORMAT_MESSAGE } from '~/domain/track/contracts';
 import {
@@ -8,10 +8,11 @@ import {
   type Recording,
   type Sample,
 } from '~/domain/track/recording';
+import { parseDecimal, parseTimestamp } from './xmlValues';
 
 const ROOT_TAGS = ['gpx', 'trainingcenterdatabase'];
 
-type TagRole = keyof Sample | 'point' | 'label' | 'creator';
+type TagRole = keyof Sample | 'point' | 'label' | 'creator' | 'activity' | 'ignored';
 
 /** Keys are lower-case tag names without a namespace prefix, from GPX, TCX and their extensions. */
 const TAG_ROLES = new Map<string, TagRole>([
@@ -28,76 +29,97 @@ const TAG_ROLES = new Map<string, TagRole>([
   ['name', 'label'],
   ['type', 'label'],
   ['creator', 'creator'],
+  ['activity', 'activity'],
 ]);
 
 function getLocalName(tag: string): string {
   return tag.slice(tag.indexOf(':') + 1).toLowerCase();
 }
 
-function parseDecimal(text = ''): number {
-  return Number(text) || parseFloat(text.replace(',', '.'));
-}
-
-/** Parses ISO 8601. A time without an offset is UTC, as both formats specify. */
-function parseTimestamp(text: string): number {
-  const match = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+) ?(Z|UTC|[+-]\d\d)?:?(\d\d)?$/i.exec(text.trim());
-  if (!match) return NaN;
-  const [, date, time, zone = 'Z', offsetMinutes = '00'] = match;
-  return Date.parse(`${date}T${time}${/\d/.test(zone) ? `${zone}:${offsetMinutes}` : 'Z'}`);
+/** Caches by raw tag name. lodash's memoize is several times slower on this hot path. */
+function createRoleLookup(): (tag: string) => TagRole {
+  const roleByTag = new Map<string, TagRole>();
+  return tag => {
+    let role = roleByTag.get(tag);
+    if (!role) {
+      role = TAG_ROLES.get(getLocalName(tag)) ?? 'ignored';
+      roleByTag.set(tag, role);
+    }
+    return role;
+  };
 }
 
 export function parseXmlTrack(xml: string): Recording {
-  const getTagRole = memoize((tag: string) => TAG_ROLES.get(getLocalName(tag)));
+  const getTagRole = createRoleLookup();
   const samples: Sample[] = [];
   const labels: string[] = [];
   let deviceName: string | null = null;
-  let rootTag: string | undefined;
+  let hasRoot = false;
   let point: Sample | undefined;
   let pointCount = 0;
   let isInCreator = false;
   let text = '';
 
-  const parser = new Parser(
-    {
-      onopentag(tag, attributes) {
-        if (!rootTag && !ROOT_TAGS.includes(getLocalName(tag)))
-          throw new Refusal(UNKNOWN_FORMAT_MESSAGE);
-        rootTag ??= tag;
-        text = '';
-        const role = getTagRole(tag);
-        if (role === 'point')
-          point = {
-            t: NaN,
-            lat: parseDecimal(attributes.lat),
-            lon: parseDecimal(attributes.lon),
-            speedMps: null,
-            heartRate: null,
-          };
-        else if (role === 'creator') isInCreator = true;
-        else if (attributes.Sport) labels.push(attributes.Sport);
-      },
-      ontext(chunk) {
-        text += chunk;
-      },
-      onclosetag(tag, isImplied) {
-        if (tag === rootTag && isImplied) throw new Refusal(TRUNCATED_FILE_MESSAGE);
-        const role = getTagRole(tag);
-        if (role === 'point') {
-          assertSampleCount(++pointCount);
-          if (point && point.t > 0) samples.push(createSample(point));
-          point = undefined;
-        } else if (role === 'creator') isInCreator = false;
-        else if (role === 'label' && isInCreator) deviceName = text.trim();
-        else if (role === 'label') labels.push(text);
-        else if (role && point)
-          point[role] = role === 't' ? parseTimestamp(text) : parseDecimal(text);
-      },
-    },
-    { xmlMode: true },
-  );
-  parser.end(xml);
+  function handleOpenTag(tag: string, getAttributes: () => Record<string, string>): void {
+    if (!hasRoot && !ROOT_TAGS.includes(getLocalName(tag)))
+      throw new Refusal(UNKNOWN_FORMAT_MESSAGE);
+    hasRoot = true;
+    text = '';
+    const role = getTagRole(tag);
+    if (role === 'creator') isInCreator = true;
+    if (role === 'activity') labels.push(getAttributes().Sport ?? '');
+    if (role === 'point') {
+      const { lat, lon } = getAttributes();
+      point = {
+        t: NaN,
+        lat: parseDecimal(lat),
+        lon: parseDecimal(lon),
+        speedMps: null,
+        heartRate: null,
+      };
+    }
+  }
 
-  if (!rootTag) throw new Refusal(UNKNOWN_FORMAT_MESSAGE);
+  function handleText(value: string): void {
+    text += value;
+  }
+
+  function handleCloseTag(tag: string): void {
+    const role = getTagRole(tag);
+    switch (role) {
+      case 'ignored':
+      case 'activity':
+        break;
+      case 'point':
+        assertSampleCount(++pointCount);
+        if (point && point.t > 0) samples.push(createSample(point));
+        point = undefined;
+        break;
+      case 'creator':
+        isInCreator = false;
+        break;
+      case 'label':
+        if (isInCreator) deviceName = unescape(text.trim());
+        else labels.push(text);
+        break;
+      default:
+        if (point) point[role] = role === 't' ? parseTimestamp(text) : parseDecimal(text);
+    }
+  }
+
+  function handleSyntaxError(): never {
+    throw new Refusal(hasRoot ? TRUNCATED_FILE_MESSAGE : UNKNOWN_FORMAT_MESSAGE);
+  }
+
+  new Parser()
+    .on('openTag', handleOpenTag)
+    .on('text', handleText)
+    .on('cdata', handleText)
+    .on('closeTag', handleCloseTag)
+    .on('error', handleSyntaxError)
+    .parse(xml);
+
+  if (!hasRoot) throw new Refusal(UNKNOWN_FORMAT_MESSAGE);
   if (pointCount && !samples.length)
     throw new Refusal(
       'The points in this file have no readable times. It may be a planned route, not a recording.',
