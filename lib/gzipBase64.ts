@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { gunzipSync, gzipSync } from 'fflate';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const CHUNK_BYTES = 128 * 1024;
 
@@ -13,7 +14,7 @@ export async function encodeGzipBase64(bytes: Uint8Array): Promise<string> {
   const members: Uint8Array[] = [];
   for (const offset of range(0, Math.max(1, bytes.length), CHUNK_BYTES)) {
     members.push(gzipSync(bytes.subarray(offset, offset + CHUNK_BYTES), { level: 1 }));
-    await new Promise(resolve => setTimeout(resolve));
+    await yieldToEventLoop();
   }
   const gzip = new Uint8Array(sumBy(members, 'length'));
   let writeOffset = 0;

@@ -7,6 +7,7 @@ import { usePermission } from '~/features/permission';
 import { goLive, GoLiveForm, startCheckIn, useMyPresence } from '~/features/presence';
 import { useNewId } from '~/hooks/useNewId';
 import { useRider } from '~/hooks/useRider';
+import { yieldToEventLoop } from '~/lib/yieldToEventLoop';
 import { useServices } from '~/services';
 import type { RouteProps } from '../navigation/routes';
 import { RigAdvice } from './RigAdvice';
@@ -35,6 +36,8 @@ export function GoLiveScreen({ navigation, route }: RouteProps<'GoLive'>): React
           ? startCheckIn({ ...rider, network }, presence, returnBy)
           : rider.outbox.add(goLive, presence));
         if (returnBy) notifications.request().catch(crashLog.record);
+        // Lets the request leave before the next screen renders.
+        await yieldToEventLoop();
         navigation.popTo('Spot', { spotId: launch.spotId, tab: 'riders' });
       }}
     />

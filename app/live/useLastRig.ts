@@ -4,7 +4,7 @@ import { SECOND } from '~/domain/time';
 import { useProfile } from '~/features/account';
 import { startingRig, useQuiver } from '~/features/gear';
 import { useLatestPresence } from '~/features/presence';
-import { useSessions } from '~/features/session';
+import { useLatestSessions } from '~/features/session';
 import { useElapsed } from '~/hooks/useElapsed';
 import type { Live } from '~/hooks/useLive';
 import { useOnline } from '~/hooks/useOnline';
@@ -18,7 +18,7 @@ export function useLastRig(): Live<RigChoice> {
   const profile = useProfile();
   const quiver = useQuiver();
   const presence = useLatestPresence().data;
-  const sessions = useSessions().data;
+  const sessions = useLatestSessions().data;
   const hasTimedOut = useElapsed(useOnline() ? LOAD_TIMEOUT_MS : CACHE_TIMEOUT_MS);
   const isReady =
     hasTimedOut || [quiver.data, presence, sessions].every(data => data !== undefined);

@@ -3,7 +3,7 @@ import { SECOND } from '~/domain/time';
 import { useQuiver, useSummary } from '~/features/gear';
 import { useCheckInReminder } from '~/features/presence';
 import { guideSource } from '~/features/rigGuide';
-import { useSessions } from '~/features/session';
+import { useLatestSessions } from '~/features/session';
 import { useFollowedSpots } from '~/features/spot';
 import { getForecastSource } from '~/features/wind';
 import { usePushToken } from '~/features/windAlert';
@@ -17,7 +17,7 @@ const HEAD_START = 3 * SECOND;
 function OfflineStock(): ReactNode {
   useQuiver();
   useSummary();
-  useSessions();
+  useLatestSessions();
   useWatchSources(useFollowedSpots().flatMap(({ id }) => [guideSource(id), getForecastSource(id)]));
   return null;
 }

@@ -6,11 +6,12 @@ import { useQueued } from '~/hooks/useOutbox';
 import { useOwnList } from '~/hooks/useOwnList';
 import { usePaged, type Paged } from '~/hooks/usePaged';
 import { useRider } from '~/hooks/useRider';
-import { docSource, listSource } from '~/lib/live/source';
+import { docSource, listSource, type Source } from '~/lib/live/source';
 import { withQueued, type OwnDocuments, type WithPending } from '~/lib/outbox/documentJobs';
 import { removeSession, saveSession } from './saveSession';
 
-const PAGE = 25;
+const PAGE_SIZE = 25;
+const LATEST_COUNT = 5;
 
 const OWN: OwnDocuments<SessionEntry, Session> = {
   save: saveSession,
@@ -19,24 +20,40 @@ const OWN: OwnDocuments<SessionEntry, Session> = {
   order: (a, b) => b.start - a.start,
 };
 
-/** Newest first. */
+function getSessionsSource(userId: string, count: number): Source<Session[]> {
+  return listSource(
+    `recentSessions/${count}`,
+    sessionSchema,
+    db =>
+      query(
+        collection(db, 'sessions'),
+        where('userId', '==', userId),
+        orderBy('start', 'desc'),
+        limit(count),
+      ),
+    'essential',
+  );
+}
+
+/** Returns the newest sessions. They are prefetched at every start, so the count is small. */
+export function useLatestSessions(): Live<WithPending<Session>[]> {
+  return useOwnList(useLive(getSessionsSource(useRider().userId, LATEST_COUNT)), OWN);
+}
+
+/** Returns the paged sessions, newest first. */
 export function useSessions(): Paged<WithPending<Session>> {
   const { userId } = useRider();
-  const stored = usePaged(PAGE, count =>
-    listSource(
-      `recentSessions/${count}`,
-      sessionSchema,
-      db =>
-        query(
-          collection(db, 'sessions'),
-          where('userId', '==', userId),
-          orderBy('start', 'desc'),
-          limit(count),
-        ),
-      'essential',
-    ),
-  );
-  return useOwnList(stored, OWN);
+  const page = usePaged(PAGE_SIZE, count => getSessionsSource(userId, count));
+  const latest = useLive(getSessionsSource(userId, LATEST_COUNT));
+  // A cached page dates from the last visit to the list, so `latest` replaces its newest part.
+  const merged = useMemo(() => {
+    const cutoff = latest.data?.[LATEST_COUNT - 1]?.start ?? 0;
+    return (
+      latest.data && [...latest.data, ...(page.data ?? []).filter(({ start }) => start < cutoff)]
+    );
+  }, [latest.data, page.data]);
+  const isPageCurrent = page.data !== undefined && page.staleSince === undefined;
+  return useOwnList(isPageCurrent || !merged ? page : { ...latest, data: merged }, OWN);
 }
 
 /** Until its own listener answers, a recent session comes from the list. */
