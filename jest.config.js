@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  'p-map|p-retry|is-network-error|kdbush|geokdbush|tinyqueue|flatqueue|supercluster|htmlparser2|entities|dom|jose';
+  'p-map|p-retry|is-network-error|kdbush|geokdbush|tinyqueue|flatqueue|supercluster|saxen|jose';
 const NATIVE_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rn-primitives|@shopify|nativewind|lucide|gifted-charts|react-error-boundary|standard-navigation|firebase|@firebase';
 
@@ -37,6 +37,7 @@ module.exports = {
       displayName: 'backend',
       testMatch: ['<rootDir>/test/{rules,functions,offline}/*.test.ts'],
     },
+    { ...nodeProject, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -87,3 +87,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* Tailwind's base styles would override `placeholderTextColor`. */
+:root :is(input, textarea)::placeholder {
+  color: var(--subtle);
+}

@@ -74,6 +74,8 @@ export function browserServices(): PlatformServices {
   const backend = openEmulators(browserLocalPersistence, usePhone.getState().firestorePort);
   obeyOfflineSwitch(backend.db);
   followPanel();
+  // The emulator keeps evaluating the listeners of a closed page, which slows down every write.
+  window.addEventListener('pagehide', () => disableNetwork(backend.db));
   // A phone has no address bar to carry one rider's screen over to the next.
   const signIn = { ...testSignIn, forget: async () => history.replaceState(null, '', '/') };
   return { backend, signIn, files, device, MapView: BrowserMap, MomentPicker: BrowserMomentPicker };

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { claimSpot, openDevice, openRider } from '../support/device';
+import { claimSpot, closePage, openDevice, openRider } from '../support/device';
 
 /** What Chromium and the SDK log when a request is refused or the link is cut on purpose. */
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore/;
@@ -17,7 +17,7 @@ const phones =
     const errors = opened
       .flatMap(device => device.errors)
       .filter(text => !NETWORK_NOISE.test(text));
-    for (const { page } of opened) await page.context().close();
+    for (const { page } of opened) await closePage(page);
     expect(errors).toEqual([]);
   };
 

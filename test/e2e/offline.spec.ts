@@ -54,7 +54,7 @@ test('a whole outing with no signal survives a restart and a corrupt cache entry
   await expect(ana.text('Session saved')).toBeVisible();
 
   await ana.page.evaluate(
-    id => (localStorage[`cache:${id}:recentSessions/25`] = '{"format":1,"val'),
+    id => (localStorage[`cache:${id}:recentSessions/5`] = '{"format":1,"val'),
     ana.userId,
   );
   await ana.page.goto('/sessions');

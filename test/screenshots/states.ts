@@ -23,7 +23,7 @@ export const DEMO_SCREENS = [
   ['trim', `${sessionPath}/trim`, 'Keep'],
   ['insights', '/insights', 'fastest'],
   ['more', '/more', 'Settings'],
-  ['leaderboards', '/leaderboards', 'Demo rider'],
+  ['leaderboards', '/leaderboards', '\\d kn'],
   ['alerts', '/alerts', 'Every day'],
   ['alert-editor', '/edit-alert?alertId=demo-moderator-alert', 'Wind from'],
   ['plan-editor', `${spotPath}/add-plan`, 'gusts'],

@@ -116,3 +116,9 @@ export async function openRider(
   await device.signIn(path);
   return { ...device, userId };
 }
+
+/** Navigates away first, so that the page's `pagehide` handler closes its Firestore listeners. */
+export async function closePage(page) {
+  await page.goto(`${APP_URL}/favicon.ico`);
+  await page.context().close();
+}

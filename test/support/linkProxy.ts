@@ -7,7 +7,7 @@ import { HOST, PORTS } from '~/dev/addresses';
  * A loopback TCP proxy to the Firestore emulator. Modes: `pass`; `stall` buffers both directions
  * until `pass`; `dropResponses` forwards requests only; `cut` closes and refuses connections.
  */
-export async function startLinkProxy() {
+export async function startLinkProxy({ onResponseData = noop } = {}) {
   const sockets = new Set();
   const stalledWrites = [];
   let mode = 'pass';
@@ -24,6 +24,7 @@ export async function startLinkProxy() {
     sockets.add(source.setNoDelay());
     source.on('error', noop).on('close', () => destination.destroy());
     source.on('data', data => {
+      if (isResponse) onResponseData(data);
       if (trigger && data.includes(trigger.text)) {
         setMode(trigger.mode);
         trigger = undefined;

@@ -18,7 +18,7 @@ function readSnapshot({ path, isCollection, filters = [] }) {
 
 /** Serves the stored-format snapshot. Of the query constraints it applies equality filters only. */
 export const firestoreMock = {
-  getFirestore: noop,
+  initializeFirestore: noop,
   orderBy: noop,
   limit: noop,
   doc: (_, ...segments) => ({ path: segments.join('/') }),
