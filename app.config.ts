@@ -54,11 +54,15 @@ export default function config(): ExpoConfig {
       },
     },
     plugins: [
-      '@react-native-firebase/app',
+      // With Swift Package Manager, which is its default, `pod install` rejects static frameworks.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
       '@react-native-google-signin/google-signin',
       '@react-native-community/datetimepicker',
-      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+      ],
       ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: light.primary }],
       [

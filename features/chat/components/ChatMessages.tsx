@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
 import { CacheAge, Loaded } from '~/components/Loaded';
 import { Body } from '~/components/Screen';
@@ -12,9 +12,6 @@ import { dotted, formatDay, zoneName } from '~/lib/format';
 import { MessageCircleIcon } from '~/lib/icons';
 import { useMessages, type ListedMessage } from '../api/useMessages';
 import { MessageBubble } from './MessageBubble';
-
-import type { ReactElement } from 'react';
-import type { ListRenderItemInfo } from 'react-native';
 
 interface ChatMessagesProps {
   spot: Spot;
