@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import type { Discipline } from '~/domain/discipline';
 import { pieceSchema, sizeScale, type Gear, type GearType } from '~/domain/gear';
 import { SLOT_OF, type Rig, type Slot } from '~/domain/rig';
-import { misfit } from '~/domain/rigCall/call';
+import { getSizeError } from '~/domain/rigCall/call';
 import { fitSizer } from '~/domain/rigCall/sizer';
 import { newSession, type SessionEntry } from '~/domain/session';
 import { DAY, HOUR, MINUTE } from '~/domain/time';
@@ -57,7 +57,7 @@ export function demoRig(rider: DemoRider, idealM2: number): Rig {
     demoQuiver(rider)
       .filter(({ type }) => SLOT_OF[type] === slot)
       .map(item => pieceSchema.parse(item));
-  const power = minBy(inSlot('power'), item => misfit(item, idealM2)) ?? null;
+  const power = minBy(inSlot('power'), item => getSizeError(item, idealM2)) ?? null;
   return {
     power,
     board: inSlot('board').at((power?.size ?? 0) > 6 ? 0 : -1) ?? null,

@@ -1,12 +1,17 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import type { Discipline } from '../discipline';
 import type { Gear } from '../gear';
 import type { Range } from '../number';
 import type { Advisor } from './advisor';
 
-/** An item works while the right size is within about 13% of its own. */
-export const REACH = 0.12;
+/** The largest `getSizeError` at which an item fits. Kites and wings depower further than sails. */
+export const SIZE_TOLERANCES: Record<Discipline, number> = {
+  windsurf: 0.12,
+  kite: 0.18,
+  wing: 0.18,
+};
 const DANGEROUS = { windKn: 40, gustKn: 50 };
 /** Logged sessions already hold ordinary gusts. Half of anything beyond counts as wind. */
 const ORDINARY_GUST = 1.3;
@@ -16,7 +21,7 @@ export interface Wind {
   gustKn?: number | null;
 }
 
-export function rideableWinds({ discipline, foil }: Advisor): Range {
+export function getRideableWinds({ discipline, foil }: Advisor): Range {
   return { min: foil && discipline !== 'wing' ? 7 : 9, max: DANGEROUS.windKn };
 }
 
@@ -32,7 +37,8 @@ export type RigCall =
       gusty: boolean;
     };
 
-export function misfit(item: Pick<Gear, 'size'>, idealM2: number): number {
+/** Returns the absolute logarithm of `item.size / idealM2`. */
+export function getSizeError(item: Pick<Gear, 'size'>, idealM2: number): number {
   return Math.abs(Math.log(item.size / idealM2));
 }
 
@@ -52,17 +58,19 @@ export function findPairedBoard(item: Gear, { gear, combinations, foil }: Adviso
 export function callRig(advisor: Advisor, { windKn, gustKn }: Wind): RigCall {
   if (windKn > DANGEROUS.windKn || (gustKn ?? 0) > DANGEROUS.gustKn)
     return { verdict: 'tooStrong' };
-  if (windKn < rideableWinds(advisor).min) return { verdict: 'tooLight' };
+  if (windKn < getRideableWinds(advisor).min) return { verdict: 'tooLight' };
 
   const forGusts = Math.max(0, (gustKn ?? 0) - windKn * ORDINARY_GUST) / 2;
   const idealM2 = advisor.sizeFor(windKn + forGusts);
-  const [item, ...others] = sortBy(advisor.sizes, size => misfit(size, idealM2));
-  if (!item || misfit(item, idealM2) > REACH)
+  const tolerance = SIZE_TOLERANCES[advisor.discipline];
+  const [item, ...others] = sortBy(advisor.sizes, size => getSizeError(size, idealM2));
+  if (!item || getSizeError(item, idealM2) > tolerance)
     return { verdict: 'nothingFits', idealM2, closest: item ?? null };
 
-  const nearEdge = misfit(item, idealM2) > REACH / 3;
+  const nearEdge = getSizeError(item, idealM2) > tolerance / 3;
   const beyond = others.find(({ size }) => size > idealM2 !== item.size > idealM2);
-  const second = nearEdge && beyond && misfit(beyond, idealM2) <= REACH * 1.5 ? beyond : null;
+  const second =
+    nearEdge && beyond && getSizeError(beyond, idealM2) <= tolerance * 1.5 ? beyond : null;
   return {
     verdict: 'rig',
     idealM2,

@@ -1,7 +1,7 @@
 import type { Gear } from '../gear';
 import { clamp, roundTo, type Range } from '../number';
 import type { Advisor } from './advisor';
-import { REACH, rideableWinds } from './call';
+import { getRideableWinds, SIZE_TOLERANCES } from './call';
 
 const SMALLEST_GAP_KN = 1;
 
@@ -13,12 +13,13 @@ export interface Coverage {
 
 /** The knots in which the rig call would name each item, and the holes between them. */
 export function quiverCoverage(advisor: Advisor): Coverage {
-  const edge = (size: number, reach: number): number =>
-    clamp(advisor.windFor(size * Math.exp(reach)), rideableWinds(advisor));
+  const maxSizeRatio = Math.exp(SIZE_TOLERANCES[advisor.discipline]);
+  const getRideableWindKn = (sizeM2: number): number =>
+    clamp(advisor.windFor(sizeM2), getRideableWinds(advisor));
   const ranges = advisor.sizes.map(item => ({
     item,
-    min: edge(item.size, REACH),
-    max: edge(item.size, -REACH),
+    min: getRideableWindKn(item.size * maxSizeRatio),
+    max: getRideableWindKn(item.size / maxSizeRatio),
   }));
   const gaps = ranges.flatMap(({ max: min }, index) => {
     const max = ranges[index + 1]?.min ?? min;

@@ -1,3 +1,4 @@
+import { POWER_TYPES } from '~/domain/discipline';
 import { buildSummary } from '~/domain/logbook/summary';
 import { createAdvisor } from '~/domain/rigCall/advisor';
 import { buildVotesBySpot, splitVotes } from '~/domain/rigCall/votes';
@@ -6,6 +7,7 @@ import { buildGear } from './builders';
 
 /** `otherRiders` holds one list of log entries per rider. */
 export function buildAdvisor({
+  discipline = 'windsurf',
   sizes = [7, 5.3, 4.7],
   weightKg = 80,
   ownEntries = [],
@@ -17,10 +19,10 @@ export function buildAdvisor({
     {},
   );
   return createAdvisor({
-    discipline: 'windsurf',
+    discipline,
     weightKg,
     foil,
-    quiver: sizes.map(size => buildGear('sail', size)),
+    quiver: sizes.map(size => buildGear(POWER_TYPES[discipline], size, { discipline })),
     summary: buildSummary(ownEntries),
     spotId: 'bay',
     guide: { sizes: {}, votes: splitVotes(votes).published },

@@ -101,3 +101,11 @@ test('a quiver gap names the size that fills it', () => {
     { fillM2: 6.3 },
   ]);
 });
+
+test.each([
+  ['windsurf', [6.5, 5.3, 4.5]],
+  ['kite', [12, 9, 7]],
+  ['wing', [5.5, 4, 3]],
+])('a usual %s quiver of %j has no gap', (discipline, sizes) => {
+  expect(quiverCoverage(buildAdvisor({ discipline, sizes })).gaps).toEqual([]);
+});

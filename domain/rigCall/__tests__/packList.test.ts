@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import minBy from 'lodash/minBy';
 import times from 'lodash/times';
 import { buildAdvisor } from '~/test/support/advisor';
-import { callRig, misfit, REACH } from '../call';
+import { callRig, getSizeError, SIZE_TOLERANCES } from '../call';
 import { buildPackList } from '../packList';
 
 const SIZES = [7.5, 7, 6.2, 5.8, 5.3, 5, 4.7, 4.2];
@@ -22,7 +22,9 @@ test('the pack list is a smallest set that covers all coverable hours', () => {
           .map(hour => callRig(advisor, hour))
           .filter(({ verdict }) => verdict === 'rig');
         const coversAllCalls = items =>
-          calls.every(({ idealM2 }) => items.some(item => misfit(item, idealM2) <= REACH));
+          calls.every(({ idealM2 }) =>
+            items.some(item => getSizeError(item, idealM2) <= SIZE_TOLERANCES.windsurf),
+          );
         const { items } = buildPackList(advisor, hours);
         expect(coversAllCalls(items)).toBe(true);
         expect(items).toHaveLength(
