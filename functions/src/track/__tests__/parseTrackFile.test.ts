@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { FitBaseType } from 'fit-file-parser';
 import { Refusal } from '~/domain/refusal';
@@ -41,6 +42,7 @@ function buildFitWithMismatchedField() {
 
 test.each([
   ['a byte-order mark', `\uFEFF${gpx}`],
+  ['gzip compression', gzipSync(gpx)],
   ['CRLF line ends', gpx.replaceAll('\n', '\r\n')],
   ['leading blank lines', `\n\n${gpx}`],
   ['another extension prefix', gpx.replaceAll('tpx:', 'ns3:')],
@@ -72,6 +74,7 @@ test.each([
   ['other XML', '<kml></kml>', /not a FIT, GPX or TCX/],
   ['a zip archive', 'PK\x03\x04rest', /zip archive/],
   ['truncated GPX', gpx.slice(0, 2000), /cut short/],
+  ['truncated gzip', gzipSync(gpx).subarray(0, 300), /cut short/],
   ['truncated FIT', buildFit(samples).subarray(0, 300), /cut short/],
   [
     'FIT with body length 0',
@@ -95,6 +98,7 @@ test.each([
     /more than 150,000 points/,
   ],
   ['too many bytes', Buffer.alloc(MAX_FILE_BYTES + 1), /larger than 50 MB/],
+  ['gzip of too many bytes', gzipSync(Buffer.alloc(MAX_FILE_BYTES + 1)), /larger than 50 MB/],
 ])('%s is rejected with its cause', async (_, content, expected) => {
   await expect(analyzeFile(content)).rejects.toThrow(expected);
 });
