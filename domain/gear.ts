@@ -3,6 +3,8 @@ import { disciplineSchema } from './discipline';
 import { idSchema } from './id';
 import { roundTo, type Range } from './number';
 
+export const MAX_GEAR_COUNT = 300;
+
 export const GEAR_TYPES = ['sail', 'kite', 'wing', 'board', 'fin', 'foil'] as const;
 const gearTypeSchema = z.enum(GEAR_TYPES);
 export type GearType = z.infer<typeof gearTypeSchema>;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { MissingScreen } from '~/components/MissingScreen';
 import { POWER_TYPES } from '~/domain/discipline';
-import { GEAR_TYPES } from '~/domain/gear';
+import { GEAR_TYPES, MAX_GEAR_COUNT } from '~/domain/gear';
 import { mainDiscipline } from '~/domain/profile';
 import { Refusal } from '~/domain/refusal';
 import { useProfile } from '~/features/account';
-import { GearForm, MAX_GEAR, saveGear, useQuiver } from '~/features/gear';
+import { GearForm, saveGear, useQuiver } from '~/features/gear';
 import { useNewId } from '~/hooks/useNewId';
 import { useJobItems } from '~/hooks/useOutbox';
 import { useRider } from '~/hooks/useRider';
@@ -30,8 +30,8 @@ export function GearEditorScreen({ navigation, route }: RouteProps<'GearEditor'>
         }
       }
       onSubmit={async values => {
-        if (!item && (quiver.data?.length ?? 0) >= MAX_GEAR)
-          throw new Refusal(`A quiver holds ${MAX_GEAR} items. Delete one first.`);
+        if (!item && (quiver.data?.length ?? 0) >= MAX_GEAR_COUNT)
+          throw new Refusal(`A quiver holds ${MAX_GEAR_COUNT} items. Delete one first.`);
         await outbox.add(saveGear, { ...values, id: item?.id ?? newId, userId });
         if (failed) await outbox.remove(failed.id);
         navigation.goBack();

@@ -5,6 +5,7 @@ import { changeRig } from '~/domain/rigChange';
 import type { SessionEntry } from '~/domain/session';
 import { MINUTE } from '~/domain/time';
 import { analyzeTrack } from '~/domain/track/analyze';
+import { syncQuiver } from '~/functions/src/gear/syncQuiver';
 import { syncRider } from '~/functions/src/logbook/syncRider';
 import type { Server } from '~/functions/src/server';
 import { confirmSpot } from '~/functions/src/spot/confirmSpot';
@@ -88,6 +89,7 @@ async function addRider(
     for (const item of items) batch.set(db.doc(`${name}/${item.id}`), withoutId(item));
   }
   await batch.commit();
+  await syncQuiver(db, id);
   for (const session of sessions.slice(0, trackCount)) await attachDemoTrack(server, session);
   await syncRider(
     db,

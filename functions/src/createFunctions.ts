@@ -1,4 +1,8 @@
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentWritten,
+  type DocumentOptions,
+} from 'firebase-functions/firestore';
 import { onRequest, type CallableOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import {
@@ -35,6 +39,7 @@ import { finishGarminLink, handleGarminCallback, startGarminLink } from './garmi
 import { disconnectGarmin } from './garmin/disconnect';
 import { processInboxItem } from './garmin/inbox';
 import { handleGarminWebhook } from './garmin/webhook';
+import { syncQuiver } from './gear/syncQuiver';
 import { createCallable, type Handler } from './lib/callable';
 import { moderateContent } from './moderation/moderateContent';
 import { reportContent } from './moderation/reportContent';
@@ -62,6 +67,21 @@ export function createFunctions(getServer: () => Server): Record<string, unknown
     options?: CallableOptions,
   ): Record<string, unknown> {
     return { [contract.name]: createCallable(getServer, contract, handle, options) };
+  }
+
+  /** Calls `handle` with the owner and id of each created, updated or deleted document. */
+  function defineOwnedTrigger(
+    collection: 'sessions' | 'gear',
+    handle: (server: Server, userId: string, documentId: string) => Promise<void>,
+    options?: Pick<DocumentOptions, 'memory' | 'concurrency'>,
+  ): unknown {
+    return onDocumentWritten(
+      { document: `${collection}/{id}`, retry: true, ...options },
+      async ({ data, params }) => {
+        const userId: unknown = data?.after.get('userId') ?? data?.before.get('userId');
+        if (typeof userId === 'string') await handle(getServer(), userId, params.id);
+      },
+    );
   }
 
   function defineSpotRedirect(collection: string): unknown {
@@ -98,13 +118,11 @@ export function createFunctions(getServer: () => Server): Record<string, unknown
       ({ params }) => processInboxItem(getServer(), params.id),
     ),
 
-    sessionWritten: onDocumentWritten(
-      { document: 'sessions/{id}', retry: true, memory: '512MiB', concurrency: 10 },
-      async ({ data, params }) => {
-        const userId: unknown = data?.after.get('userId') ?? data?.before.get('userId');
-        if (typeof userId === 'string') await onSessionWritten(getServer(), userId, params.id);
-      },
-    ),
+    sessionWritten: defineOwnedTrigger('sessions', onSessionWritten, {
+      memory: '512MiB',
+      concurrency: 10,
+    }),
+    gearWritten: defineOwnedTrigger('gear', ({ db }, userId) => syncQuiver(db, userId)),
     userWritten: onDocumentWritten(
       { document: 'users/{id}', retry: true },
       async ({ data, params }) => {

@@ -24,7 +24,9 @@ test('acceptance 5: a matching reading sends one push a day', async ({ rider, sp
   await setReading(spot, 18);
   await expect
     .poll(() => fetchSentPushes(token))
-    .toMatchObject([{ title: `${spot.name}: 18 kn now` }]);
+    .toMatchObject([
+      { title: `${spot.name}: 18 kn now`, body: expect.stringContaining('Rig your') },
+    ]);
   await setReading(spot, 19);
   await expect(ana.group('Wind now')).toContainText('19 kn');
   expect(await fetchSentPushes(token)).toHaveLength(1);

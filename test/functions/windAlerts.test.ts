@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import { DAY, HOUR, MINUTE } from '~/domain/time';
+import { syncQuiver } from '~/functions/src/gear/syncQuiver';
 import { runHourlyJob, runTenMinuteJob } from '~/functions/src/schedules';
 import { buildAlert, buildGear } from '../support/builders';
 import { getDocument, putDocuments } from '../support/project';
@@ -7,6 +8,7 @@ import { COVE, createTestServer } from '../support/testServer';
 
 let server;
 
+const SAIL = buildGear('sail', 4.2);
 // The simulated forecast never reaches this window, so only the reading can match.
 const ALERT = buildAlert({ spotId: 'cove', minKn: 29, maxKn: 35 });
 
@@ -23,7 +25,8 @@ async function runJobAfter(durationMs) {
 beforeEach(async () => {
   server = await createTestServer();
   await server.db.doc('users/ana').update({ pushToken: 'android:ana' });
-  await putDocuments(server.db, 'gear', buildGear('sail', 4.2));
+  await putDocuments(server.db, 'gear', SAIL);
+  await syncQuiver(server.db, 'ana');
   await putDocuments(server.db, 'windAlerts', ALERT);
 });
 
@@ -37,6 +40,13 @@ test("a matching reading sends a push with the rider's rig", async () => {
       body: expect.stringContaining('Rig your Sail 4.2'),
     },
   ]);
+});
+
+test('a push does not name deleted gear', async () => {
+  await server.db.doc(`gear/${SAIL.id}`).delete();
+  await syncQuiver(server.db, 'ana');
+  await runJobAfter(0);
+  expect(server.getSentPushes()).toMatchObject([{ body: expect.not.stringContaining('Sail 4.2') }]);
 });
 
 test('a matching forecast sends a push', async () => {

@@ -58,6 +58,7 @@ for (const name of [
 }
 for (const name of [
   'ledgers',
+  'quivers',
   'withheldVotes',
   'imports',
   'garminLinks',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildGarminDelivery } from '~/dev/server/garminRoutes';
 import { DAY, HOUR } from '~/domain/time';
+import { syncQuiver } from '~/functions/src/gear/syncQuiver';
 import { syncRider } from '~/functions/src/logbook/syncRider';
 import { runHourlyJob, runTenMinuteJob } from '~/functions/src/schedules';
 import { onSessionWritten } from '~/functions/src/session/onSessionWritten';
@@ -32,6 +33,7 @@ export async function populateAccount(server, userId, displayName) {
     buildGear('sail', 5.3, { userId }),
     buildGear('board', 94, { userId }),
   );
+  await syncQuiver(db, userId);
   await putDocuments(
     db,
     'livePresence',

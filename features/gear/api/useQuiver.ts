@@ -1,13 +1,11 @@
 import { collection, limit, query, where } from 'firebase/firestore';
-import { gearSchema, type Gear } from '~/domain/gear';
+import { gearSchema, MAX_GEAR_COUNT, type Gear } from '~/domain/gear';
 import { useLive, type Live } from '~/hooks/useLive';
 import { useOwnList } from '~/hooks/useOwnList';
 import { useRider } from '~/hooks/useRider';
 import { listSource } from '~/lib/live/source';
 import type { OwnDocuments, WithPending } from '~/lib/outbox/documentJobs';
 import { removeGear, saveGear } from './saveGear';
-
-export const MAX_GEAR = 300;
 
 const OWN: OwnDocuments<Gear, Gear> = {
   save: saveGear,
@@ -23,7 +21,7 @@ export function useQuiver(): Live<WithPending<Gear>[]> {
     listSource(
       'quiver',
       gearSchema,
-      db => query(collection(db, 'gear'), where('userId', '==', userId), limit(MAX_GEAR)),
+      db => query(collection(db, 'gear'), where('userId', '==', userId), limit(MAX_GEAR_COUNT)),
       'essential',
     ),
   );

@@ -9,6 +9,7 @@ import { getAuthoredQueries, updateJoinedPlans } from './userDocuments';
 const SERVER_COLLECTIONS_WITH_USER_ID = ['tracks', 'trackPreviews'];
 const COLLECTIONS_KEYED_BY_USER_ID = [
   'presencePointers',
+  'quivers',
   'imports',
   'rateLimits',
   'garminAuthorizations',

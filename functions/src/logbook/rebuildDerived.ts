@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import union from 'lodash/union';
 import map from 'p-map';
+import { syncQuiver } from '../gear/syncQuiver';
 import { commit } from '../lib/commit';
 import { readLedger, writeLedger } from './ledger';
 import { syncRider } from './syncRider';
@@ -8,7 +9,7 @@ import { syncRider } from './syncRider';
 const DERIVED = ['rigGuides', 'withheldVotes', 'riderSummaries', 'leaderboardRows', 'feedEntries'];
 const AT_ONCE = { concurrency: 8 };
 
-/** Derives everything afresh from the sessions. Only each session's weight is kept from the ledgers. */
+/** Derives everything afresh from sessions and gear. Only each session's weight is kept from the ledgers. */
 export async function rebuildDerived(db: Firestore): Promise<number> {
   const idsIn = async (name: string): Promise<string[]> =>
     (await db.collection(name).select().get()).docs.map(({ id }) => id);
@@ -28,6 +29,7 @@ export async function rebuildDerived(db: Firestore): Promise<number> {
   await map(
     riders,
     async (userId, index) => {
+      await syncQuiver(db, userId);
       const { docs } = await db.collection('sessions').where('userId', '==', userId).select().get();
       await syncRider(
         db,

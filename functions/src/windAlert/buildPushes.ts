@@ -1,12 +1,9 @@
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 import type { z } from 'zod';
-import { gearSchema, type Gear } from '~/domain/gear';
-import { idSchema, MAX_IN_FILTER_VALUES } from '~/domain/id';
+import { idSchema } from '~/domain/id';
 import { EMPTY_SUMMARY, summarySchema } from '~/domain/logbook/summary';
 import { mainDiscipline, profileSchema } from '~/domain/profile';
 import type { Push } from '~/domain/push';
@@ -17,7 +14,8 @@ import type { Spot } from '~/domain/spot/spot';
 import type { WindAlert } from '~/domain/windAlert/alert';
 import type { AlertMatch } from '~/domain/windAlert/evaluate';
 import { formatAlertMessage } from '~/domain/windAlert/message';
-import { readDocs, readQuery } from '../lib/read';
+import { quiverSchema } from '../gear/syncQuiver';
+import { readDocs } from '../lib/read';
 import type { Server } from '../server';
 
 export interface MatchedAlert extends AlertMatch {
@@ -40,14 +38,6 @@ async function readById<T>(
   return keyBy(await readDocs(db, paths, schema), 'id');
 }
 
-async function readQuivers(db: Firestore, userIds: string[]): Promise<Record<string, Gear[]>> {
-  const queries = chunk(userIds, MAX_IN_FILTER_VALUES).map(ids =>
-    db.collection('gear').where('userId', 'in', ids),
-  );
-  const gear = await Promise.all(queries.map(query => readQuery(query, gearSchema)));
-  return groupBy(gear.flat(), 'userId');
-}
-
 /** Adds a push with the owner's rig call to each alert. Alerts of owners without a token are omitted. */
 export async function buildPushes(
   { db, now }: Server,
@@ -62,7 +52,7 @@ export async function buildPushes(
   const userIds = Object.keys(pickBy(profiles, 'pushToken'));
   if (!userIds.length) return [];
   const [quivers, summaries, guides] = await Promise.all([
-    readQuivers(db, userIds),
+    readById(db, 'quivers', userIds, quiverSchema),
     readById(db, 'riderSummaries', userIds, summarySchema.extend({ id: idSchema })),
     readById(
       db,
@@ -79,7 +69,7 @@ export async function buildPushes(
     const advisor = createAdvisor({
       discipline: mainDiscipline(profile),
       weightKg: profile.weightKg,
-      quiver: quivers[profile.id] ?? [],
+      quiver: quivers[profile.id]?.gear ?? [],
       summary: summaries[profile.id] ?? EMPTY_SUMMARY,
       spotId: spot.id,
       guide: guides[spot.id] ?? EMPTY_GUIDE,
