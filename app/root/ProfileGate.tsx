@@ -23,9 +23,10 @@ export function ProfileGate(): ReactNode {
       </Screen>
     );
   }
-  if (profile.data === null && !isNew) setIsNew(true);
+  // A cached null is not enough: the user may have completed onboarding on another phone since.
+  if (profile.data === null && profile.staleSince === undefined && !isNew) setIsNew(true);
 
-  if (profile.data === null) return <OnboardingNavigator />;
+  if (profile.data === null && isNew) return <OnboardingNavigator />;
   if (!profile.data) {
     return (
       <Screen top title='Rigcall'>

@@ -89,6 +89,7 @@ textarea {
 }
 
 /* Tailwind's base styles would override `placeholderTextColor`. */
+:root :is(input, textarea):placeholder-shown,
 :root :is(input, textarea)::placeholder {
   color: var(--subtle);
 }

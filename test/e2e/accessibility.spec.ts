@@ -23,6 +23,8 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
           .getAnimations()
           .every(animation => animation.effect.getTiming().iterations === Infinity),
       );
+      // react-native-web misses a scheme change between a component's render and its effects.
+      await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await expect

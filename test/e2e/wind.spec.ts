@@ -15,7 +15,7 @@ test('acceptance 5: a matching reading sends one push a day', async ({ rider, sp
     fetchedAt: Date.now(),
     hours: encodeSamples([]),
   });
-  const ana = await rider({ path: `/spot/${spot.id}` });
+  const ana = await rider({ path: `/spot/${spot.id}`, gear: [['sail', 6.5, 'Freeride']] });
   await ana.tap('Set alert');
   await ana.field('Minimum').fill('15');
   await ana.field('Maximum').fill('25');
@@ -25,7 +25,7 @@ test('acceptance 5: a matching reading sends one push a day', async ({ rider, sp
   await expect
     .poll(() => fetchSentPushes(token))
     .toMatchObject([
-      { title: `${spot.name}: 18 kn now`, body: expect.stringContaining('Rig your') },
+      { title: `${spot.name}: 18 kn now`, body: expect.stringContaining('Rig your Freeride 6.5') },
     ]);
   await setReading(spot, 19);
   await expect(ana.group('Wind now')).toContainText('19 kn');

@@ -117,8 +117,11 @@ export async function openRider(
   return { ...device, userId };
 }
 
-/** Navigates away first, so that the page's `pagehide` handler closes its Firestore listeners. */
+/** Runs the page's `pagehide` handler first, which terminates its Firestore channel if one is open. */
 export async function closePage(page) {
-  await page.goto(`${APP_URL}/favicon.ico`);
+  await Promise.allSettled([
+    page.waitForResponse(/TYPE=terminate/, { timeout: 1000 }),
+    page.evaluate(() => window.dispatchEvent(new Event('pagehide'))),
+  ]);
   await page.context().close();
 }
