@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SECOND } from '~/domain/time';
 import { useQuiver, useSummary } from '~/features/gear';
+import { useModeratorClaim } from '~/features/moderation';
 import { useCheckInReminder } from '~/features/presence';
 import { guideSource } from '~/features/rigGuide';
 import { useLatestSessions } from '~/features/session';
@@ -26,5 +27,6 @@ function OfflineStock(): ReactNode {
 export function Background(): ReactNode {
   useCheckInReminder();
   usePushToken();
+  useModeratorClaim();
   return useElapsed(HEAD_START) && <OfflineStock />;
 }

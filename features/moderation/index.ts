@@ -1,3 +1,4 @@
 export * from './api/useReports';
 export * from './components/ReportRow';
 export * from './hooks/useContentMenu';
+export * from './hooks/useModeratorClaim';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import times from 'lodash/times';
+import { setModeratorRole } from '~/functions/src/moderation/setModeratorRole';
 import { editSpots, readCatalogue } from '~/functions/src/spot/catalogue';
 import { getAppProject, putDocuments } from '../support/project';
 import { offsetPosition } from '../support/tracks';
@@ -114,6 +115,17 @@ test('the feed shows a session at the 41st followed spot', async ({ rider, spot 
   await ana.field('Wind').fill('27');
   await ana.tap('Save session');
   await expect(ben.button(/Wave 4.7.*Ana.*27 kn/)).toContainText(spot.name);
+});
+
+test('a signed-in rider who is made a moderator can read reports at once', async ({ rider }) => {
+  const ana = await rider({ path: '/more' });
+  await ana.button(/Leaderboards/).waitFor();
+  await Promise.all([
+    ana.page.waitForResponse(/securetoken/),
+    setModeratorRole(getAppProject(), ana.userId, true),
+  ]);
+  await ana.tap(/Moderation/);
+  await expect(ana.button('Hide message')).toBeVisible();
 });
 
 test('a moderator hides a reported message and unhides it', async ({ rider, spot }) => {
