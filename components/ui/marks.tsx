@@ -18,7 +18,7 @@ export function Tag({
 }): ReactNode {
   const palette = usePalette();
   return (
-    <View className='flex-row items-center gap-1.5'>
+    <View className='max-w-full flex-row items-center gap-1.5'>
       <Icon as={icon} color={color} size={14} />
       <Text variant='caption' className='shrink font-medium' style={{ color: palette[color] }}>
         {label}

@@ -18,7 +18,7 @@ interface RowProps {
   onPress?(): void;
 }
 
-const BODY = 'min-h-[60px] flex-1 flex-row items-center gap-3 py-3';
+const BODY = 'min-h-[60px] min-w-[50%] flex-1 flex-row items-center gap-3 py-3';
 
 export function Row({
   title,
@@ -46,7 +46,7 @@ export function Row({
     </>
   );
   return (
-    <View className='flex-row items-center'>
+    <View className='flex-row flex-wrap items-center justify-end'>
       {onPress ? (
         <Pressable role='button' onPress={() => onPress()} className={`${BODY} active:opacity-60`}>
           {body}

@@ -1,11 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { classes } from '~/lib/classes';
 import type { Option } from './choice';
 import { Text } from './text';
-
-/** How much of the tabs before the chosen one stays in view. */
-const LEAD = 150;
 
 interface TabsProps<T> {
   options: readonly Option<T>[];
@@ -15,9 +12,10 @@ interface TabsProps<T> {
 
 export function Tabs<T extends string>({ options, value, onChange }: TabsProps<T>): ReactNode {
   const strip = useRef<ScrollView>(null);
-  const [lefts, setLefts] = useState<Record<string, number>>({});
-  const left = lefts[value] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, left - LEAD) }), [left]);
+  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollX = Math.max(0, (tabCenters[value] ?? 0) - windowWidth / 2);
+  useEffect(() => strip.current?.scrollTo({ x: scrollX }), [scrollX]);
 
   return (
     <View className='border-b border-border'>
@@ -32,7 +30,10 @@ export function Tabs<T extends string>({ options, value, onChange }: TabsProps<T
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
                 onLayout={({ nativeEvent: { layout } }) =>
-                  setLefts(known => ({ ...known, [option.value]: layout.x }))
+                  setTabCenters(centers => ({
+                    ...centers,
+                    [option.value]: layout.x + layout.width / 2,
+                  }))
                 }
                 className='px-2.5 active:opacity-60'
               >

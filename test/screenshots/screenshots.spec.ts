@@ -19,6 +19,7 @@ for (const [variant, context] of Object.entries(VARIANTS)) {
       await runTour(
         { rider: withVariant(rider), device: withVariant(device), spot },
         async (name, { page }) => {
+          await page.getByLabel('Loading the track').waitFor({ state: 'detached' });
           // Lets sheet animations and chart layout finish.
           await page.waitForTimeout(700);
           await page.screenshot({ path: `screenshots/${variant}/${name}.png` });

@@ -17,7 +17,7 @@ export const DEMO_SCREENS = [
   ['gear-editor', '/gear', 'Brand and model'],
   ['go-live', `/go-live?spotId=${DEMO_SPOTS.valdevaqueros}`, 'Rig call for'],
   ['sessions', '/sessions', 'Simulated track'],
-  ['session', sessionPath, 'Top speed'],
+  ['session', sessionPath, 'Racing alpha'],
   ['session-editor', '/edit-session', 'Date'],
   ['track', `${sessionPath}/track`, 'Alpha run'],
   ['trim', `${sessionPath}/trim`, 'Keep'],

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Figure, Text } from '~/components/ui';
 import type { Session } from '~/domain/session';
 import { MINUTE } from '~/domain/time';
@@ -42,6 +42,7 @@ function buildStats(session: Session, unit: SpeedUnit): Stat[] {
 
 export function SessionStats({ session }: { session: Session }): ReactNode {
   const stats = buildStats(session, useUnit());
+  const columnClass = useWindowDimensions().fontScale > 1.2 ? 'min-w-[50%]' : 'min-w-[33%]';
   return (
     <Card className='flex-row flex-wrap gap-y-3'>
       {stats.map(
@@ -52,7 +53,7 @@ export function SessionStats({ session }: { session: Session }): ReactNode {
               accessible
               role='group'
               aria-label={dotted(`${label} ${value} ${unit}`, note)}
-              className='min-w-[33%] gap-0.5 pr-2'
+              className={`${columnClass} gap-0.5 pr-2`}
             >
               <Text variant='label'>{label}</Text>
               <Figure value={value} unit={unit} className='text-[24px] leading-7' />

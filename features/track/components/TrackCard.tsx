@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { IconButton, Tag } from '~/components/ui';
 import { useOnline } from '~/hooks/useOnline';
+import { usePalette } from '~/hooks/usePalette';
 import { CloudOffIcon, Maximize2Icon } from '~/lib/icons';
 import { useTrackPreview } from '../api/useTrackPreview';
 import { TrackMap } from './TrackMap';
@@ -15,6 +16,7 @@ export function TrackCard({
 }): ReactNode {
   const preview = useTrackPreview(sessionId).data;
   const isOnline = useOnline();
+  const palette = usePalette();
   return (
     <View
       role='group'
@@ -29,6 +31,9 @@ export function TrackCard({
           className='absolute right-1 top-1'
           onPress={onExpand}
         />
+      )}
+      {!preview && isOnline && (
+        <ActivityIndicator aria-label='Loading the track' color={palette.primary} />
       )}
       {!preview && !isOnline && (
         <Tag icon={CloudOffIcon} label='The track loads when you have signal' />
