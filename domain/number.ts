@@ -24,7 +24,7 @@ export function roundTo(value: number, decimals: number): number {
  * Reads a number as riders type it. A comma or a dot is the decimal mark, except in a field whose
  * values run into thousands, where "1,050", "1.050" and "1 050" are all 1050.
  */
-export function parseTyped(text: string, range: Range): number | null {
+function parseTyped(text: string, range: Range): number | null {
   const typed = text.trim();
   if (range.max >= 1000 && /^\d[.,'’\s]\d{3}$/.test(typed)) return Number(typed.replace(/\D/, ''));
   return /^(\d+[.,]?\d*|[.,]\d+)$/.test(typed) ? Number(typed.replace(',', '.')) : null;

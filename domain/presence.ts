@@ -5,7 +5,7 @@ import { gearIdsOf, outingSchema, type RigChoice } from './rig';
 import { DAY, HOUR, instantSchema } from './time';
 
 export const PRESENCE_LIFETIME = 8 * HOUR;
-export const UNRESOLVED_AFTER = DAY;
+const UNRESOLVED_AFTER = DAY;
 /** How far ahead a return time may be. */
 export const LATEST_RETURN = 16 * HOUR;
 export const OPEN_STATES = ['live', 'overdue'] as const;

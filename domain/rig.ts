@@ -30,7 +30,7 @@ export const MAX_RIG_CHANGES = 5;
 const typedWindSchema = z.number().positive().max(MAX_WIND_KN).nullable();
 
 /** A rig that the rider has since changed from. It lasts until the next one starts. */
-export const earlierRigSchema = z.object({
+const earlierRigSchema = z.object({
   start: instantSchema,
   gearId: idSchema,
   size: z.number().positive(),
@@ -56,7 +56,7 @@ export const outingSchema = z.object({
 export const rigChoiceSchema = outingSchema.pick({ discipline: true, rig: true });
 export type RigChoice = z.infer<typeof rigChoiceSchema>;
 
-export function piecesOf({ power, board, finOrFoil }: Rig): Piece[] {
+function piecesOf({ power, board, finOrFoil }: Rig): Piece[] {
   return [power, board, finOrFoil].filter(piece => piece !== null);
 }
 

@@ -14,7 +14,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
   );
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View className='h-px bg-border' />;
 }
 

@@ -5,7 +5,7 @@ import { instantSchema } from '../time';
 import { formatSpeed, speedFigure, type SpeedUnit } from '../units';
 
 /** A higher mean or gust speed from a provider is a transmission error. */
-export const MAX_REPORTED_WIND_KN = 130;
+const MAX_REPORTED_WIND_KN = 130;
 
 /** One station reading or one forecast hour. `dirDeg` is the direction the wind comes from. */
 export const windSampleSchema = z.object({

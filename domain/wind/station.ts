@@ -15,7 +15,7 @@ export const STATION_RANGE_KM: Record<StationSource, number> = {
   openWindMap: 3,
 };
 
-export const STALE_AFTER_MS = 30 * MINUTE;
+const STALE_AFTER_MS = 30 * MINUTE;
 
 /** A station and its latest reading, as a feed reports it. */
 export const stationReportSchema = positionSchema.extend({

@@ -5,8 +5,8 @@ const PREFIX = 'cache:';
 const INDEX = 'cache-index';
 
 // Android reads no value over 2 MB and holds 6 MB in all. The outbox and SQLite need their share.
-export const MAX_ENTRY_BYTES = 1_900_000;
-export const MAX_CACHE_BYTES = 3_500_000;
+const MAX_ENTRY_BYTES = 1_900_000;
+const MAX_CACHE_BYTES = 3_500_000;
 
 export interface Cached<T> {
   value: T;

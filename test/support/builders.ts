@@ -9,7 +9,7 @@ import { DAY, HOUR } from '~/domain/time';
 import { encodeSamples } from '~/domain/wind/sample';
 import { createAlertEntry } from '~/domain/windAlert/alert';
 
-export const buildPiece = (type, size, label = '') => ({
+const buildPiece = (type, size, label = '') => ({
   id: `${type}-${Math.round(size * 100)}`,
   type,
   size,

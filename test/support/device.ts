@@ -5,7 +5,7 @@ import { readCatalogue } from '~/functions/src/spot/catalogue';
 import { buildGear } from './builders';
 import { getAppProject, createAccount, putDocuments } from './project';
 
-export const QUIVER = [
+const QUIVER = [
   ['sail', 5.3, 'Freewave'],
   ['sail', 4.7, 'Wave'],
   ['board', 94, 'Quad'],

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import type { Position, Region } from '~/domain/geo';
 import type { Spot } from '~/domain/spot/spot';
 
-export const MAX_MARKERS = 150;
+const MAX_MARKERS = 150;
 const TILE = 256;
 /** Markers are drawn this far beyond the view, so that a short pan finds them there. */
 const MARGIN = 1.3;
