@@ -1,6 +1,8 @@
 import { distance } from 'geokdbush';
 import { z } from 'zod';
 
+export const METERS_PER_DEGREE = 111_195;
+
 export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
@@ -15,6 +17,11 @@ export interface Region extends Position {
 
 export function distanceKm(from: Position, to: Position): number {
   return distance(from.lon, from.lat, to.lon, to.lat);
+}
+
+/** Returns an upper bound on the distance from the center of `region` to its corners. */
+export function getRegionRadiusKm({ latSpan, lonSpan }: Region): number {
+  return ((Math.hypot(latSpan, lonSpan) / 2) * METERS_PER_DEGREE) / 1000;
 }
 
 export function regionAround({ lat, lon }: Position, lonSpan: number): Region {

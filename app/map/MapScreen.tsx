@@ -42,7 +42,6 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
   const [searching, setSearching] = useState(false);
   const [askedNearMe, setAskedNearMe] = useState(false);
   const { position, status: locationStatus, locate } = usePosition();
-  const counts = useRiderCounts();
   const pinWinds = usePinWinds(region);
   const [centerSpot] = nearest(region, 1);
   const late = useLateNearby();
@@ -58,6 +57,7 @@ function LoadedMap({ lastOpenedId }: { lastOpenedId: string | null }): ReactNode
   });
   const [near] = askedNearMe && position ? nearest(position, 1) : [];
   const featured = near ?? first;
+  const counts = useRiderCounts(region, featured ? [featured.id] : []);
   const usual = home ? 'Home spot' : 'Last opened';
 
   return (

@@ -1,9 +1,8 @@
 import times from 'lodash/times';
-import type { Position } from '~/domain/geo';
+import { METERS_PER_DEGREE, type Position } from '~/domain/geo';
 import { clamp, roundTo } from '~/domain/number';
 import type { Span } from '~/domain/session';
 import { MINUTE, SECOND } from '~/domain/time';
-import { METERS_PER_DEGREE } from '~/domain/track/offset';
 import type { Sample } from '~/domain/track/recording';
 import { fromKnots } from '~/domain/units';
 import { seededRandom } from './random';

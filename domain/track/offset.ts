@@ -1,6 +1,4 @@
-import type { Position } from '../geo';
-
-export const METERS_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE, type Position } from '../geo';
 
 // A planar approximation, accurate between consecutive fixes and valid across the antimeridian.
 export function getEastOffsetM(from: Position, to: Position): number {

@@ -1,4 +1,8 @@
+import { buildPresence } from '../support/builders';
+import { claimSpot } from '../support/device';
+import { getAppProject, putDocuments } from '../support/project';
 import { expect, test } from './fixtures';
+import { findSpot } from './steps';
 
 test('acceptance 10: "Near me" explains a denied permission and opens the settings', async ({
   rider,
@@ -28,4 +32,12 @@ test('search ignores accents and case, and knows towns', async ({ rider }) => {
   await expect(ana.button(/Klitmøller/)).toBeVisible();
   await ana.field('Search spots or towns').fill('TARIFA');
   await expect(ana.button(/Playa de Valdevaqueros/)).toBeVisible();
+});
+
+test('the map counts the riders at a spot that it moves to', async ({ rider, spot }) => {
+  await putDocuments(getAppProject().db, 'livePresence', buildPresence({ spotId: spot.id }));
+  const ana = await rider({ profile: { homeSpotId: (await claimSpot()).id } });
+  await findSpot(ana, spot);
+  await ana.tap('Back');
+  await expect(ana.button(new RegExp(`^${spot.name},.* 1 on the water`))).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser';
 import times from 'lodash/times';
 import { DAY, floorToInterval, HOUR, MINUTE, SECOND } from '~/domain/time';
-import { METERS_PER_DEGREE } from '~/domain/track/offset';
+import { METERS_PER_DEGREE } from '~/domain/geo';
 import { createSample } from '~/domain/track/recording';
 import { fromKnots } from '~/domain/units';
 import { formatGpx } from '~/functions/src/track/exportGpx';

@@ -1,8 +1,11 @@
 import { collection, limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
+import { getRegionRadiusKm, type Region } from '~/domain/geo';
+import { MAX_IN_FILTER_VALUES } from '~/domain/id';
 import {
   isOnWater,
   isOpen,
@@ -11,7 +14,7 @@ import {
   presenceState,
   type Presence,
 } from '~/domain/presence';
-import { HOUR, SECOND } from '~/domain/time';
+import { floorToInterval, MINUTE, SECOND } from '~/domain/time';
 import { useSpots } from '~/features/spot';
 import { useLive, type Live } from '~/hooks/useLive';
 import { useNow } from '~/hooks/useNow';
@@ -19,6 +22,9 @@ import { listSource, type Source } from '~/lib/live/source';
 import { useLatestPresence, type MyPresence } from './useMyPresence';
 
 const MAX_RIDERS = 1000;
+/** Firestore limits the product of the sizes of a query's `in` filters. */
+const MAX_SPOTS_PER_QUERY = MAX_IN_FILTER_VALUES / OPEN_STATES.length;
+const CHECK_IN_QUERY_INTERVAL_MS = 15 * MINUTE;
 
 function openPresences(key: string, ...constraints: QueryConstraint[]): Source<Presence[]> {
   return listSource(key, presenceSchema, db =>
@@ -31,13 +37,20 @@ function openPresences(key: string, ...constraints: QueryConstraint[]): Source<P
   );
 }
 
+/** For more than `MAX_SPOTS_PER_QUERY` ids, the source holds the newest presences worldwide. */
+function getRidersSource(spotIds: string[]): Source<Presence[]> {
+  const newestFirst = orderBy('startedAt', 'desc');
+  if (spotIds.length > MAX_SPOTS_PER_QUERY) return openPresences('riders', newestFirst);
+  return openPresences(`riders/${spotIds.join()}`, where('spotId', 'in', spotIds), newestFirst);
+}
+
 /**
  * Everyone past their return time, the latest first. It has a query of its own, so that no crowd
- * can push an overdue rider out. It looks hours ahead, and the clock decides.
+ * can push an overdue rider out. It looks 15 to 30 minutes ahead, and the clock decides.
  */
 export function useLateRiders(): Presence[] {
   const now = useNow(5 * SECOND);
-  const horizon = (Math.floor(now / HOUR) + 3) * HOUR;
+  const horizon = floorToInterval(now, CHECK_IN_QUERY_INTERVAL_MS) + 2 * CHECK_IN_QUERY_INTERVAL_MS;
   const { data } = useLive(
     openPresences(
       `checkIns/${horizon}`,
@@ -71,9 +84,7 @@ export interface SpotRiders extends Live<MyPresence[]> {
 export function useSpotRiders(spotId: string): SpotRiders {
   const { find } = useSpots();
   const now = useNow();
-  const stored = useLive(
-    openPresences(`riders/${spotId}`, where('spotId', '==', spotId), orderBy('startedAt', 'desc')),
-  );
+  const stored = useLive(getRidersSource([spotId]));
   const everyone = useEveryone(stored.data, now);
   const here = useMemo(
     () =>
@@ -92,14 +103,20 @@ export function useSpotRiders(spotId: string): SpotRiders {
   };
 }
 
-/** By spot id. */
-export function useRiderCounts(): Record<'riders' | 'overdue', Record<string, number>> {
-  const { find } = useSpots();
+/** Returns counts by spot id, for the spots in `region` and for `extraSpotIds`. */
+export function useRiderCounts(
+  region: Region,
+  extraSpotIds: string[],
+): Record<'riders' | 'overdue', Record<string, number>> {
+  const { find, nearest } = useSpots();
   const now = useNow(5 * SECOND);
-  const everyone = useEveryone(
-    useLive(openPresences('riders', orderBy('startedAt', 'desc'))).data,
-    now,
-  );
+  const spotsInView = nearest(region, MAX_SPOTS_PER_QUERY + 1, getRegionRadiusKm(region));
+  const spotIds = union(
+    extraSpotIds,
+    spotsInView.map(({ id }) => id),
+  ).sort();
+  const stored = useLive(spotIds.length ? getRidersSource(spotIds) : null, { growing: true });
+  const everyone = useEveryone(stored.data, now);
   const count = (counts: (presence: Presence) => boolean): Record<string, number> =>
     countBy(everyone.filter(counts), ({ spotId }) => find(spotId)?.id);
   return {
