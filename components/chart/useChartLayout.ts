@@ -13,6 +13,7 @@ type AxisProps = Pick<
   | 'width'
   | 'maxValue'
   | 'noOfSections'
+  | 'showFractionalValues'
   | 'yAxisLabelWidth'
   | 'yAxisThickness'
   | 'yAxisTextStyle'
@@ -48,6 +49,8 @@ export function useChartLayout(maxValue: number): ChartLayout {
       width: plotWidth,
       maxValue: tickStep * SECTION_COUNT,
       noOfSections: SECTION_COUNT,
+      // The default is true for nearly constant data, and the decimals overflow the axis.
+      showFractionalValues: false,
       yAxisLabelWidth: Y_AXIS_WIDTH,
       yAxisThickness: 0,
       yAxisTextStyle: { color: palette.subtle, fontFamily: FONTS.normal, fontSize: 11 / fontScale },

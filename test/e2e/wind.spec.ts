@@ -1,8 +1,9 @@
+import times from 'lodash/times';
 import { fetchSentPushes } from '~/dev/controlClient';
 import { packIdOf } from '~/domain/spot/pack';
-import { MINUTE } from '~/domain/time';
+import { floorToInterval, HOUR, MINUTE } from '~/domain/time';
 import { encodeSamples } from '~/domain/wind/sample';
-import { buildAlert } from '../support/builders';
+import { buildAlert, buildWindSample } from '../support/builders';
 import { getAppProject, putDocuments } from '../support/project';
 import { offsetPosition } from '../support/tracks';
 import { expect, test } from './fixtures';
@@ -57,6 +58,19 @@ test('without a station the header shows the forecast, in the chosen unit', asyn
 }) => {
   const ana = await rider({ path: `/spot/${spot.id}`, profile: { units: 'kmh' } });
   await expect(ana.group('Wind now')).toContainText(/\d+ km\/h.*No station nearby · Forecast/);
+});
+
+test('the chart of a constant forecast has whole-number axis labels', async ({ rider, spot }) => {
+  const firstHour = floorToInterval(Date.now(), HOUR);
+  await putDocuments(getAppProject().db, 'forecastHours', {
+    id: spot.id,
+    fetchedAt: Date.now(),
+    hours: encodeSamples(times(72, index => buildWindSample(firstHour + index * HOUR))),
+  });
+  const ana = await rider({ path: `/spot/${spot.id}?tab=forecast` });
+  await ana.page.getByLabel('Day', { exact: true }).getByRole('radio').nth(1).click();
+  const chart = ana.page.getByRole('img', { name: /^Chart of wind/ });
+  await expect(chart.getByText('0', { exact: true })).toBeVisible();
 });
 
 test('the map keeps its pin winds after an offline restart', async ({ rider, spot }) => {
