@@ -55,3 +55,9 @@ export function groupHoursByDay(
   const hoursByDate = groupBy(withDaylight, ({ at }) => localDate(at, timeZone));
   return Object.entries(hoursByDate).map(([date, dayHours]) => ({ date, hours: dayHours }));
 }
+
+/** Returns today until sunset, then tomorrow. */
+export function getDefaultDay([today, tomorrow]: readonly ForecastDay[]): ForecastDay | undefined {
+  const dayWithDaylight = [today, tomorrow].find(day => day?.hours.some(hour => hour.isDaylight));
+  return dayWithDaylight ?? today;
+}

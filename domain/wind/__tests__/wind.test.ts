@@ -1,7 +1,7 @@
 import { buildSpot, buildStation, buildWindSample } from '~/test/support/builders';
 import { offsetPosition } from '~/test/support/tracks';
 import { DAY, HOUR, MINUTE } from '../../time';
-import { groupHoursByDay } from '../forecast';
+import { getDefaultDay, groupHoursByDay } from '../forecast';
 import { findMeasuredWind } from '../measuredWind';
 import { isStale, selectStation } from '../station';
 import { encodeWindRow, getPinWindKn } from '../windPack';
@@ -86,4 +86,13 @@ test("forecast days and daylight follow the spot's location", () => {
     { date: '2027-01-07', hours: [{ isDaylight: true }] },
     { date: '2027-01-08', hours: [{ isDaylight: false }] },
   ]);
+});
+
+test.each([
+  ['today before sunset', [0, 24], '2027-01-07'],
+  ['tomorrow after sunset', [8, 24], '2027-01-08'],
+  ['today if neither day has daylight', [8, 13], '2027-01-07'],
+])('the default forecast day is %s', (_name, hourOffsets, expectedDate) => {
+  const hours = hourOffsets.map(offset => buildWindSample(NOW + offset * HOUR));
+  expect(getDefaultDay(groupHoursByDay(hours, spot)).date).toBe(expectedDate);
 });

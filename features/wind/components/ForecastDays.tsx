@@ -7,7 +7,12 @@ import { CacheAge, Unloaded } from '~/components/Loaded';
 import { Card, Segmented, Text } from '~/components/ui';
 import type { Spot } from '~/domain/spot/spot';
 import { localDate, MINUTE } from '~/domain/time';
-import { getUpcomingHours, groupHoursByDay, type ForecastHour } from '~/domain/wind/forecast';
+import {
+  getDefaultDay,
+  getUpcomingHours,
+  groupHoursByDay,
+  type ForecastHour,
+} from '~/domain/wind/forecast';
 import { useNow } from '~/hooks/useNow';
 import { dotted, formatAge, formatAxisTimes, zoneName } from '~/lib/format';
 import { WindIcon } from '~/lib/icons';
@@ -50,7 +55,7 @@ export function ForecastDays({
     [forecast.hours, now, spot],
   );
   const [selectedDate, setSelectedDate] = useState<string>();
-  const day = days.find(({ date }) => date === selectedDate) ?? days[0];
+  const day = days.find(({ date }) => date === selectedDate) ?? getDefaultDay(days);
 
   if (forecast.data === undefined) return <Unloaded of={forecast} />;
   if (!forecast.data || !day)
