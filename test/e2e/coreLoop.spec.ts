@@ -1,5 +1,5 @@
 import { HOUR } from '~/domain/time';
-import { buildPresence } from '../support/builders';
+import { buildGear, buildPresence } from '../support/builders';
 import { getAppProject, putDocuments } from '../support/project';
 import { expect, test } from './fixtures';
 import { addGear, findSpot, goLive, onboard } from './steps';
@@ -89,6 +89,30 @@ test('changes of rig show to others, and two the same way make a trend', async (
   await ana.tap("I'm back");
   await ana.tap("Don't log");
   await ana.tap('Go live');
+  await expect(ana.radio('Wave 4.7')).toBeChecked();
+});
+
+test('"Go live" preselects gear that loads after it has opened', async ({ rider, spot }) => {
+  const ana = await rider({ path: `/spot/${spot.id}`, gear: [] });
+  await ana.tap('Go live');
+  await ana.button('Go live now').waitFor();
+  for (const [type, size, name] of [
+    ['sail', 5.3, /Late 5.3/],
+    ['board', 94, /Late 94/],
+  ]) {
+    const fields = { id: `${ana.userId}-${type}`, userId: ana.userId, label: 'Late' };
+    await putDocuments(getAppProject().db, 'gear', buildGear(type, size, fields));
+    await expect(ana.radio(name)).toBeChecked();
+  }
+});
+
+test('"Go live" keeps the selected sail when more gear loads', async ({ rider, spot }) => {
+  const ana = await rider({ path: `/spot/${spot.id}` });
+  await ana.tap('Go live');
+  await ana.radio('Wave 4.7').click();
+  const fields = { id: `${ana.userId}-fin`, userId: ana.userId, label: 'Late' };
+  await putDocuments(getAppProject().db, 'gear', buildGear('fin', 26, fields));
+  await ana.radio(/Late 26/).waitFor();
   await expect(ana.radio('Wave 4.7')).toBeChecked();
 });
 

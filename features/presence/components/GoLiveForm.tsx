@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormScreen, MomentField, SwitchField, WindField } from '~/components/form';
 import { Button } from '~/components/ui';
@@ -45,6 +46,13 @@ export function GoLiveForm({
       returnAt: Math.ceil((now + 2 * HOUR) / QUARTER) * QUARTER,
     },
   });
+  // On a slow connection, `choice` completes after the form has opened.
+  useEffect(() => {
+    const currentChoice = form.getValues('choice');
+    const isUnedited = isEqual(currentChoice, form.formState.defaultValues?.choice);
+    if (isUnedited && !isEqual(currentChoice, choice))
+      form.resetField('choice', { defaultValue: choice });
+  }, [form, choice]);
   const [spotId, checkIn, { discipline }] = useWatch({
     control: form.control,
     name: ['spotId', 'checkIn', 'choice'],
